@@ -1,0 +1,12 @@
+/** A set of callbacks. `subscribe` returns the function that unsubscribes. */
+export function createListeners() {
+  const listeners = new Set();
+
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    notify: (...values) => [...listeners].map(listener => listener(...values)),
+  };
+}

@@ -1,0 +1,13 @@
+import { Gradient } from './Gradient';
+import { AudioPlayer } from './AudioPlayer';
+import { PdfViewer } from './PdfViewer';
+import { CodeScanner } from './CodeScanner';
+import { DateTimePicker } from './DateTimePicker';
+
+export const STAND_IN_VIEWS = {
+  AudioPlayer,
+  CodeScanner,
+  DateTimePicker,
+  Gradient,
+  PdfViewer,
+};
