@@ -54,7 +54,7 @@ type Subscription struct {
 }
 
 // Reference identifies the subscription that a store notification concerns.
-// ID is empty if the notification concerns no Pro subscription.
+// ID is empty if the notification concerns no single purchase.
 type Reference struct {
 	ID      string
 	Sandbox bool
