@@ -3,6 +3,6 @@ module.exports = {
   plugins: [
     // htmlparser2 uses `export * as`, which the React Native preset leaves alone.
     '@babel/plugin-transform-export-namespace-from',
-    ['module:react-native-dotenv', { moduleName: '@env' }],
+    ['module:react-native-dotenv', { moduleName: '@env', quiet: true }],
   ],
 };

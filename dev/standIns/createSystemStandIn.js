@@ -1,6 +1,7 @@
-/** Records the pages and system screens that the app asked to open. */
+/** Records what the app asked the system to open, and simulates Android Back. */
 export function createSystemStandIn() {
   const openedUrls = [];
+  const backHandlers = new Set();
 
   return {
     async openUrl(url) {
@@ -10,6 +11,14 @@ export function createSystemStandIn() {
       openedUrls.push('app-settings:');
     },
     hideSplash: async () => {},
+    subscribeToBack(handler) {
+      backHandlers.add(handler);
+      return () => backHandlers.delete(handler);
+    },
+
     openedUrls,
+
+    /** Returns whether a handler consumed the press. The latest goes first. */
+    pressBack: () => [...backHandlers].reverse().some(handler => handler()),
   };
 }

@@ -1,6 +1,7 @@
 import { Gradient } from './Gradient';
 import { AudioPlayer } from './AudioPlayer';
 import { PdfViewer } from './PdfViewer';
+import { SafeAreaProvider } from './SafeAreaProvider';
 import { CodeScanner } from './CodeScanner';
 import { DateTimePicker } from './DateTimePicker';
 
@@ -10,4 +11,5 @@ export const STAND_IN_VIEWS = {
   DateTimePicker,
   Gradient,
   PdfViewer,
+  SafeAreaProvider,
 };

@@ -1,3 +1,4 @@
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Gradient } from './Gradient';
 import { AudioPlayer } from './AudioPlayer';
 import { PdfViewer } from './PdfViewer';
@@ -10,4 +11,5 @@ export const PHONE_VIEWS = {
   DateTimePicker,
   Gradient,
   PdfViewer,
+  SafeAreaProvider,
 };

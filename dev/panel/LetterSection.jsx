@@ -1,0 +1,3 @@
+export function LetterSection() {
+  return null;
+}

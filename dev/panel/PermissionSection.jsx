@@ -1,0 +1,3 @@
+export function PermissionSection() {
+  return null;
+}

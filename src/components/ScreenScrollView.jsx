@@ -1,0 +1,38 @@
+import { ScrollView, View } from 'react-native';
+import { useBottomInset } from '../hooks/useBottomInset';
+
+/**
+ * A screen's padded, scrolling content. It ends clear of the tab bar and the
+ * home indicator. `footer` stays fixed beneath it.
+ */
+export function ScreenScrollView({ footer, children, ...scrollProps }) {
+  const bottomInset = useBottomInset();
+
+  return (
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        tabIndex={0}
+        contentContainerStyle={{
+          flexGrow: 1,
+          gap: 12,
+          paddingHorizontal: 20,
+          paddingTop: 8,
+          paddingBottom: footer ? 16 : bottomInset + 16,
+        }}
+        {...scrollProps}
+      >
+        {children}
+      </ScrollView>
+      {footer ? (
+        <View
+          className="gap-1 px-5 pt-2"
+          style={{ paddingBottom: bottomInset }}
+        >
+          {footer}
+        </View>
+      ) : null}
+    </>
+  );
+}

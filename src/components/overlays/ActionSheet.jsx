@@ -1,0 +1,24 @@
+import { ListGroup } from '../ListGroup';
+import { ListRow } from '../ListRow';
+import { BottomSheet } from './BottomSheet';
+
+/** A menu. Each action is ListRow's props; choosing one closes the sheet. */
+export function ActionSheet({ actions, ...sheetProps }) {
+  return (
+    <BottomSheet {...sheetProps}>
+      <ListGroup>
+        {actions.map(({ onPress, ...rowProps }) => (
+          <ListRow
+            key={rowProps.title}
+            trailing={null}
+            {...rowProps}
+            onPress={() => {
+              sheetProps.onClose();
+              onPress();
+            }}
+          />
+        ))}
+      </ListGroup>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,4 @@
+export const WELCOME_SEEN_SETTING = {
+  key: 'hasSeenWelcome',
+  defaultValue: false,
+};

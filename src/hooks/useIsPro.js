@@ -1,0 +1,4 @@
+import { useServiceValue } from './useServiceValue';
+
+export const useIsPro = () =>
+  useServiceValue(({ entitlement }) => entitlement.isPro());

@@ -1,0 +1,3 @@
+export function FocusHost() {
+  return null;
+}

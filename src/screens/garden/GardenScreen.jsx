@@ -1,0 +1,3 @@
+export function GardenScreen() {
+  return null;
+}

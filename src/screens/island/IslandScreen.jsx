@@ -1,0 +1,3 @@
+export function IslandScreen() {
+  return null;
+}

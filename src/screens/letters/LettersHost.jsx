@@ -1,0 +1,3 @@
+export function LettersHost() {
+  return null;
+}
