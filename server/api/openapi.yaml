@@ -63,12 +63,7 @@ paths:
               required: [email, code]
               properties:
                 email: { $ref: '#/components/schemas/EmailAddress' }
-                code:
-                  {
-                    type: string,
-                    maxLength: 20,
-                    description: Whitespace is ignored.,
-                  }
+                code: { type: string, maxLength: 20, description: Whitespace is ignored. }
                 linkToken:
                   type: string
                   maxLength: 200
@@ -124,12 +119,7 @@ paths:
       description: 'Errors: `authorization_invalid`.'
       security: []
       parameters:
-        - {
-            name: state,
-            in: query,
-            required: true,
-            schema: { type: string, maxLength: 4096 },
-          }
+        - { name: state, in: query, required: true, schema: { type: string, maxLength: 4096 } }
         - { name: code, in: query, schema: { type: string, maxLength: 4096 } }
         - { name: error, in: query, schema: { type: string, maxLength: 200 } }
       responses:
@@ -184,8 +174,7 @@ paths:
       operationId: signOut
       summary: Revoke this session
       responses:
-        '204':
-          { description: The token no longer works and its sockets are closed. }
+        '204': { description: The token no longer works and its sockets are closed. }
         default: { $ref: '#/components/responses/Error' }
 
   /.well-known/assetlinks.json:
@@ -221,11 +210,7 @@ paths:
             schema:
               type: object
               properties:
-                displayName:
-                  {
-                    type: string,
-                    description: 1 to 30 characters after trimming.,
-                  }
+                displayName: { type: string, description: 1 to 30 characters after trimming. }
                 themeId: { type: string, pattern: '^[a-z0-9-]{1,40}$' }
       responses:
         '200': { $ref: '#/components/responses/Account' }
@@ -416,11 +401,7 @@ paths:
               type: object
               required: [islandCode]
               properties:
-                islandCode:
-                  {
-                    type: string,
-                    description: 'Case, whitespace and dashes are ignored.',
-                  }
+                islandCode: { type: string, description: 'Case, whitespace and dashes are ignored.' }
       responses:
         '200':
           description: The new friend.
@@ -435,12 +416,7 @@ paths:
       summary: End a friendship on both sides
       description: Idempotent; works without Pro. A block stays in place.
       parameters:
-        - {
-            name: userId,
-            in: path,
-            required: true,
-            schema: { type: string, format: uuid },
-          }
+        - { name: userId, in: path, required: true, schema: { type: string, format: uuid } }
       responses:
         '204': { description: The two are not friends. }
         default: { $ref: '#/components/responses/Error' }
@@ -485,12 +461,7 @@ paths:
               type: object
               required: [id, toUserId, body]
               properties:
-                id:
-                  {
-                    type: string,
-                    format: uuid,
-                    description: Chosen by the client.,
-                  }
+                id: { type: string, format: uuid, description: Chosen by the client. }
                 toUserId: { type: string, format: uuid }
                 body:
                   type: string
@@ -540,12 +511,7 @@ paths:
       summary: Mark a received letter as read
       description: 'Idempotent; works without Pro. The sender is not told. Errors: `not_found`.'
       parameters:
-        - {
-            name: id,
-            in: path,
-            required: true,
-            schema: { type: string, format: uuid },
-          }
+        - { name: id, in: path, required: true, schema: { type: string, format: uuid } }
       responses:
         '204': { description: The letter is read. }
         default: { $ref: '#/components/responses/Error' }
@@ -627,8 +593,7 @@ components:
             type: object
             required: [remoteId]
             properties:
-              remoteId:
-                { type: string, description: Equal to the `id` in the path. }
+              remoteId: { type: string, description: Equal to the `id` in the path. }
     Image:
       description: The image, as `image/jpeg` or `image/png`.
       content:
@@ -641,10 +606,8 @@ components:
       required: [code, message]
       properties:
         code: { $ref: '#/components/schemas/ErrorCode' }
-        message:
-          { type: string, description: For developers; never shown to users. }
-        retryAfterSec:
-          { type: integer, description: Present with `rate_limited`. }
+        message: { type: string, description: For developers; never shown to users. }
+        retryAfterSec: { type: integer, description: Present with `rate_limited`. }
     ErrorCode:
       type: string
       description: |
@@ -710,11 +673,7 @@ components:
       type: object
       required: [token, account]
       properties:
-        token:
-          {
-            type: string,
-            description: A JWT for the bearer header; valid for one year.,
-          }
+        token: { type: string, description: A JWT for the bearer header; valid for one year. }
         account: { $ref: '#/components/schemas/Account' }
     ProviderSignInResult:
       type: object
@@ -735,8 +694,7 @@ components:
 
     Account:
       type: object
-      required:
-        [id, email, displayName, themeId, islandCode, entitlement, storage]
+      required: [id, email, displayName, themeId, islandCode, entitlement, storage]
       properties:
         id:
           type: string
@@ -765,27 +723,11 @@ components:
       properties:
         isPro: { type: boolean }
         expiresAt: { type: integer, format: int64, nullable: true }
-        productId:
-          {
-            type: string,
-            nullable: true,
-            description: '`pro_monthly` or `pro_annual`.',
-          }
+        productId: { type: string, nullable: true, description: '`pro_monthly` or `pro_annual`.' }
 
     RecordType:
       type: string
-      enum:
-        [
-          entry,
-          tag,
-          favorite,
-          collection,
-          collectionItem,
-          plant,
-          setting,
-          focusSession,
-          entryConflict,
-        ]
+      enum: [entry, tag, favorite, collection, collectionItem, plant, setting, focusSession, entryConflict]
     RecordPayload:
       type: object
       nullable: true
@@ -801,8 +743,7 @@ components:
       properties:
         type: { $ref: '#/components/schemas/RecordType' }
         id: { type: string, minLength: 1, maxLength: 128 }
-        updatedAt:
-          { type: integer, format: int64, description: The latest wins. }
+        updatedAt: { type: integer, format: int64, description: The latest wins. }
         deletedAt: { type: integer, format: int64, nullable: true }
         baseVersion:
           type: integer
@@ -816,12 +757,7 @@ components:
       properties:
         type: { $ref: '#/components/schemas/RecordType' }
         id: { type: string }
-        version:
-          {
-            type: integer,
-            format: int64,
-            description: Assigned by the server per account.,
-          }
+        version: { type: integer, format: int64, description: Assigned by the server per account. }
         updatedAt: { type: integer, format: int64 }
         deletedAt: { type: integer, format: int64, nullable: true }
         payload: { $ref: '#/components/schemas/RecordPayload' }
@@ -829,13 +765,7 @@ components:
       type: object
       required: [deviceId, records]
       properties:
-        deviceId:
-          {
-            type: string,
-            minLength: 1,
-            maxLength: 128,
-            description: Random per install.,
-          }
+        deviceId: { type: string, minLength: 1, maxLength: 128, description: Random per install. }
         cursor:
           type: string
           nullable: true
@@ -875,18 +805,9 @@ components:
           type: array
           description: Up to 500 records or about 8 MiB, by ascending `version`.
           items: { $ref: '#/components/schemas/StoredRecord' }
-        cursor:
-          {
-            type: string,
-            description: Store it in one transaction with the results and changes.,
-          }
+        cursor: { type: string, description: Store it in one transaction with the results and changes. }
         hasMore: { type: boolean }
-        remainingCount:
-          {
-            type: integer,
-            format: int64,
-            description: Approximate count of changes after this page.,
-          }
+        remainingCount: { type: integer, format: int64, description: Approximate count of changes after this page. }
         serverTime: { type: integer, format: int64 }
 
     Friend:
@@ -899,18 +820,7 @@ components:
         status: { type: string, enum: [active, blocked] }
     Letter:
       type: object
-      required:
-        [
-          id,
-          direction,
-          fromUserId,
-          toUserId,
-          correspondent,
-          body,
-          postcardId,
-          sentAt,
-          readAt,
-        ]
+      required: [id, direction, fromUserId, toUserId, correspondent, body, postcardId, sentAt, readAt]
       properties:
         id: { type: string, format: uuid }
         direction: { type: string, enum: [sent, received] }
@@ -918,20 +828,9 @@ components:
         toUserId: { type: string, format: uuid }
         correspondent: { $ref: '#/components/schemas/Correspondent' }
         body: { type: string }
-        postcardId:
-          {
-            type: string,
-            nullable: true,
-            description: 'For `GET /postcards/{id}`.',
-          }
+        postcardId: { type: string, nullable: true, description: 'For `GET /postcards/{id}`.' }
         sentAt: { type: integer, format: int64 }
-        readAt:
-          {
-            type: integer,
-            format: int64,
-            nullable: true,
-            description: Null on sent letters.,
-          }
+        readAt: { type: integer, format: int64, nullable: true, description: Null on sent letters. }
     Correspondent:
       type: object
       description: The other person, who may no longer be a friend.
@@ -946,26 +845,14 @@ components:
       properties:
         type: { type: string, enum: [authenticate] }
         token: { type: string }
-        deviceId:
-          {
-            type: string,
-            description: Suppresses `recordsChanged` for this device's own pushes.,
-          }
+        deviceId: { type: string, description: Suppresses `recordsChanged` for this device's own pushes. }
     SocketEvent:
       type: object
       required: [type]
       properties:
         type:
           type: string
-          enum:
-            [
-              ready,
-              recordsChanged,
-              letterArrived,
-              lettersChanged,
-              friendsChanged,
-              accountChanged,
-            ]
+          enum: [ready, recordsChanged, letterArrived, lettersChanged, friendsChanged, accountChanged]
           description: |
             Events carry no content; each names what to fetch.
             - `ready`: authenticated, or events may have been missed. Catch up on everything.
@@ -973,9 +860,4 @@ components:
             - `letterArrived`, `lettersChanged` (one was sent or read): `GET /letters`.
             - `friendsChanged`: `GET /friends`.
             - `accountChanged` (profile or entitlement): `GET /account`.
-        letterId:
-          {
-            type: string,
-            format: uuid,
-            description: Present with `letterArrived`.,
-          }
+        letterId: { type: string, format: uuid, description: Present with `letterArrived`. }
