@@ -1,23 +1,19 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
-import { STAND_IN_VIEWS } from '../dev/standIns/views';
+import { screen, userEvent } from '@testing-library/react-native';
 import { createTestServices } from '../dev/testing/createTestServices';
 import { renderApp } from '../dev/testing/renderApp';
-import { App } from './App';
 import { AppError } from './domain/AppError';
 
 async function renderFailedLaunch(error) {
   const services = await createTestServices();
-  const platform = { ...services.platform, views: STAND_IN_VIEWS };
   const loadServices = jest
     .fn()
     .mockRejectedValueOnce(error)
     .mockResolvedValue(services);
-  render(<App platform={platform} loadServices={loadServices} />);
-  return { loadServices };
+  await renderApp(services, { loadServices });
 }
 
 test('opens on the Island tab', async () => {
-  renderApp(await createTestServices());
+  await renderApp(await createTestServices());
 
   expect(await screen.findByRole('tab', { name: 'Island' })).toBeSelected();
 });
@@ -33,5 +29,5 @@ test('launches on Retry after a failed migration', async () => {
 
   await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
 
-  expect(screen.queryByText('Tideleaf couldn’t open')).toBeNull();
+  expect(await screen.findByRole('tab', { name: 'Journal' })).toBeVisible();
 });
