@@ -1,3 +1,16 @@
+import { VisionCamera } from 'react-native-vision-camera';
+
 export function createCameraAdapter() {
-  return {};
+  const hasPermission = () =>
+    VisionCamera.cameraPermissionStatus === 'authorized';
+
+  return {
+    hasPermission,
+
+    /** The system prompts only while the status is 'not-determined'. */
+    requestPermission: async () =>
+      VisionCamera.cameraPermissionStatus === 'not-determined'
+        ? VisionCamera.requestCameraPermission()
+        : hasPermission(),
+  };
 }
