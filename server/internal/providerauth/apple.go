@@ -16,7 +16,7 @@ import (
 // appleClientSecretLifetime is short because a secret is signed for every request.
 const appleClientSecretLifetime = 5 * time.Minute
 
-var appleEndpoints = Endpoints{
+var appleEndpoints = Endpoints{ //nolint:gosec // G101 takes TokenURL for a credential.
 	Issuer:    "https://appleid.apple.com",
 	AuthURL:   "https://appleid.apple.com/auth/authorize",
 	TokenURL:  "https://appleid.apple.com/auth/token",

@@ -10,7 +10,7 @@ import (
 	"tideleaf/server/internal/idtoken"
 )
 
-var googleEndpoints = Endpoints{
+var googleEndpoints = Endpoints{ //nolint:gosec // G101 takes TokenURL for a credential.
 	Issuer:    "https://accounts.google.com",
 	AuthURL:   "https://accounts.google.com/o/oauth2/v2/auth",
 	TokenURL:  "https://oauth2.googleapis.com/token",

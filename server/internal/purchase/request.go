@@ -17,7 +17,7 @@ const maxResponseBytes = 4 << 20
 // SendRequest returns a store's response of any status. A transport failure
 // wraps ErrStoreUnavailable and omits the URL, which can hold a purchase token.
 func SendRequest(client *http.Client, request *http.Request) (statusCode int, body []byte, err error) {
-	response, err := client.Do(request)
+	response, err := client.Do(request) //nolint:gosec // G704: the host comes from configuration; input is path-escaped.
 	if err != nil {
 		if urlError, ok := errors.AsType[*url.Error](err); ok {
 			err = urlError.Err
