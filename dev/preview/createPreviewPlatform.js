@@ -2,6 +2,7 @@ import initSqlJs from 'sql.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import { createStandIns } from '../standIns/createStandIns';
 import { STAND_IN_VIEWS } from '../standIns/views';
+import { chooseImages } from './chooseImages';
 
 const objectUrlsByBytes = new WeakMap();
 
@@ -30,6 +31,7 @@ export async function createPreviewPlatform({ apiUrl, stores }) {
     SQL: await initSqlJs({ locateFile: () => sqlWasmUrl }),
     WebSocketClass: WebSocket,
     createUri,
+    chooseImages,
     onShareFile: downloadFile,
     onWrite: () => stores.scheduleDatabaseSave(platform.database.exportBytes),
   });
