@@ -7,6 +7,7 @@ import editor from './en/editor.json';
 import favorites from './en/favorites.json';
 import focus from './en/focus.json';
 import island from './en/island.json';
+import journalErrors from './en/journalErrors.json';
 import letters from './en/letters.json';
 import privacy from './en/privacy.json';
 import templates from './en/templates.json';
@@ -24,6 +25,7 @@ i18n.init({
 for (const texts of [
   common,
   templates,
+  journalErrors,
   browse,
   editor,
   favorites,
