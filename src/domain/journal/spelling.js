@@ -1,0 +1,35 @@
+import { distance } from 'fastest-levenshtein';
+import minBy from 'lodash/minBy';
+
+const MIN_WORD_LENGTH = 3;
+const MIN_LENGTH_FOR_TWO_EDITS = 6;
+
+const sortLetters = word => [...word].sort().join('');
+
+/** Levenshtein distance, except that two swapped letters are one edit. */
+function countEdits(word, candidate) {
+  const editCount = distance(word, candidate);
+  return editCount === 2 && sortLetters(word) === sortLetters(candidate)
+    ? 1
+    : editCount;
+}
+
+export function getMaxEditCount(word) {
+  if (word.length < MIN_WORD_LENGTH) {
+    return 0;
+  }
+  return word.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2;
+}
+
+/**
+ * Picks from `[{ word, entryCount }]` the word fewest edits away from
+ * `typedWord`, and among those the most used. Returns null if none is close.
+ */
+export function findClosestWord(typedWord, vocabulary) {
+  const maxEditCount = getMaxEditCount(typedWord);
+  const candidates = vocabulary
+    .map(item => ({ ...item, editCount: countEdits(typedWord, item.word) }))
+    .filter(({ editCount }) => editCount <= maxEditCount)
+    .sort((left, right) => right.entryCount - left.entryCount);
+  return minBy(candidates, 'editCount')?.word ?? null;
+}
