@@ -1,0 +1,106 @@
+import { faCaretDown } from '@fortawesome/free-solid-svg-icons/faCaretDown';
+import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { createContext, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Calendar } from 'react-native-calendars';
+import { formatEntryDate } from '../domain/journal/entryDate';
+import { formatMonth, shiftMonth } from '../domain/journal/months';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Touchable } from './Touchable';
+
+const MONDAY = 1;
+// 1 January 2024 was a Monday.
+const WEEK_DATES = [1, 2, 3, 4, 5, 6, 7].map(day => `2024-01-0${day}`);
+
+// The library reads its theme once, so every color comes from our own parts.
+const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 2 };
+const CALENDAR_STYLE = { paddingLeft: 0, paddingRight: 0 };
+
+// A context keeps `dayComponent` stable, so that cells update without remounting.
+const RenderDayContext = createContext(null);
+
+function DayCell({ date }) {
+  const renderDay = useContext(RenderDayContext);
+  return <View className="w-full px-0.5">{renderDay(date.dateString)}</View>;
+}
+
+function WeekdayRow() {
+  return (
+    <View aria-hidden className="flex-row pb-1.5">
+      {WEEK_DATES.map(date => (
+        <AppText
+          key={date}
+          variant="caption"
+          color="textMuted"
+          className="flex-1 text-center"
+        >
+          {formatEntryDate(date, 'EEEEE')}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+/**
+ * One month ('YYYY-MM'), Monday first. `renderDay` gets 'YYYY-MM-DD'.
+ * `headerAction` is an element shown before the arrows.
+ */
+export function MonthCalendar({
+  month,
+  maxMonth,
+  onMonthChange,
+  onTitlePress,
+  headerAction,
+  renderDay,
+}) {
+  const { t } = useTranslation();
+  const Title = onTitlePress ? Touchable : View;
+
+  return (
+    <View>
+      <View className="flex-row items-center">
+        <Title
+          className="min-h-11 flex-1 flex-row items-center gap-1.5 px-1.5"
+          onPress={onTitlePress}
+        >
+          <AppText variant="heading" className="shrink">
+            {formatMonth(month)}
+          </AppText>
+          {onTitlePress && (
+            <Icon icon={faCaretDown} size={12} color="textMuted" />
+          )}
+        </Title>
+        {headerAction}
+        <IconButton
+          icon={faChevronLeft}
+          iconSize={16}
+          label={t('calendar.previousMonth')}
+          onPress={() => onMonthChange(shiftMonth(month, -1))}
+        />
+        <IconButton
+          icon={faChevronRight}
+          iconSize={16}
+          label={t('calendar.nextMonth')}
+          className="-mr-1.5"
+          disabled={month >= maxMonth}
+          onPress={() => onMonthChange(shiftMonth(month, 1))}
+        />
+      </View>
+      <RenderDayContext value={renderDay}>
+        <Calendar
+          initialDate={`${month}-01`}
+          firstDay={MONDAY}
+          hideExtraDays
+          theme={THEME}
+          style={CALENDAR_STYLE}
+          customHeader={WeekdayRow}
+          dayComponent={DayCell}
+        />
+      </RenderDayContext>
+    </View>
+  );
+}

@@ -1,0 +1,4 @@
+import { useJournalQuery } from './useJournalQuery';
+
+/** Every tag with its `entryCount`, most used first. */
+export const useTags = () => useJournalQuery('listTags');
