@@ -7,7 +7,7 @@ import {
 import { AppError } from '../AppError';
 import { joinTokenText, parseBody, serializeBody } from './body';
 import { parseTimestamp } from './entryDate';
-import { assertMaxLength, toSingleLine } from './text';
+import { assertMaxLength, getJsonByteCount, toSingleLine } from './text';
 
 // Keeps markup and text within the server's 1 MiB limit for one record.
 const MAX_BODY_BYTES = 900_000;
@@ -23,7 +23,7 @@ function parseBodyField(input) {
   const text = joinTokenText(tokens);
   assertMaxLength(text, MAX_BODY_LENGTH, 'bodyTooLong');
   const body = serializeBody(tokens);
-  const byteCount = new TextEncoder().encode(JSON.stringify(body)).length;
+  const byteCount = getJsonByteCount(body);
   if (byteCount > MAX_BODY_BYTES) {
     throw new AppError(
       'bodyTooLong',

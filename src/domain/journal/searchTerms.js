@@ -22,7 +22,6 @@ const NON_WORD_CHARACTERS = /[^\p{L}\p{N}\p{M}]/gu;
 // Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, the
 // keycap and variation selectors.
 const IGNORED_MARKS =
-  // eslint-disable-next-line no-misleading-character-class
   /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f\u0670\u20e3\ufe00-\ufe0f]/g;
 // Characters that Unicode does not decompose into the form people type.
 const REPLACEMENTS = {

@@ -1,3 +1,4 @@
+/* global TextEncoder */
 import { AppError } from '../AppError';
 
 // With the `u` flag, the surrogate range matches only unpaired surrogates.
@@ -24,4 +25,8 @@ export function assertMaxLength(text, maxLength, errorCode) {
       { details: { length, maxLength } },
     );
   }
+}
+
+export function getJsonByteCount(value) {
+  return new TextEncoder().encode(JSON.stringify(value)).length;
 }
