@@ -1,0 +1,5 @@
+<!doctype html>
+<html lang="en">
+  <title>Tideleaf</title>
+  <p>Returning to Tideleaf…</p>
+</html>
