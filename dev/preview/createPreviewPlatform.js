@@ -3,6 +3,7 @@ import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import { createStandIns } from '../standIns/createStandIns';
 import { STAND_IN_VIEWS } from '../standIns/views';
 import { chooseImages } from './chooseImages';
+import { signInBrowser, storeAccountStorage } from './accountHost';
 
 const objectUrlsByBytes = new WeakMap();
 
@@ -32,6 +33,8 @@ export async function createPreviewPlatform({ apiUrl, stores }) {
     WebSocketClass: WebSocket,
     createUri,
     chooseImages,
+    signInBrowser,
+    storeAccountStorage,
     onShareFile: downloadFile,
     onWrite: () => stores.scheduleDatabaseSave(platform.database.exportBytes),
   });
