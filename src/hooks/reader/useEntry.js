@@ -1,0 +1,13 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useServices } from '../../context/ServicesContext';
+
+/** The entry, also while it is in Recently deleted; null when there is none. */
+export function useEntry(entryId) {
+  const { journal } = useServices();
+
+  return useQuery({
+    queryKey: ['journal', 'readerEntry', entryId],
+    queryFn: () => journal.getEntry(entryId, { includeDeleted: true }),
+    placeholderData: keepPreviousData,
+  });
+}

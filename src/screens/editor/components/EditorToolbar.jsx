@@ -1,0 +1,81 @@
+import { faBold } from '@fortawesome/free-solid-svg-icons/faBold';
+import { faCamera } from '@fortawesome/free-solid-svg-icons/faCamera';
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { faHeading } from '@fortawesome/free-solid-svg-icons/faHeading';
+import { faItalic } from '@fortawesome/free-solid-svg-icons/faItalic';
+import { faListOl } from '@fortawesome/free-solid-svg-icons/faListOl';
+import { faListUl } from '@fortawesome/free-solid-svg-icons/faListUl';
+import { faQuoteLeft } from '@fortawesome/free-solid-svg-icons/faQuoteLeft';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { FloatingBar } from '../../../components/FloatingBar';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { Touchable } from '../../../components/Touchable';
+import { useIsKeyboardVisible } from '../../../hooks/editor/useIsKeyboardVisible';
+import { useBottomInset } from '../../../hooks/useBottomInset';
+
+const KEYBOARD_GAP = 8;
+
+// `name` is a key of the input's state event, and `command` its method.
+const FORMATS = [
+  { name: 'bold', command: 'toggleBold', icon: faBold },
+  { name: 'italic', command: 'toggleItalic', icon: faItalic },
+  { name: 'h2', command: 'toggleH2', icon: faHeading },
+  { name: 'unorderedList', command: 'toggleUnorderedList', icon: faListUl },
+  { name: 'orderedList', command: 'toggleOrderedList', icon: faListOl },
+  { name: 'blockQuote', command: 'toggleBlockQuote', icon: faQuoteLeft },
+];
+
+export function EditorToolbar({ formats, onCommand, onAddPhoto, onDone }) {
+  const { t } = useTranslation();
+  const bottomInset = useBottomInset();
+  const marginBottom = useIsKeyboardVisible() ? KEYBOARD_GAP : bottomInset;
+
+  return (
+    <FloatingBar style={{ marginBottom }}>
+      <ScrollView
+        horizontal
+        role="toolbar"
+        aria-label={t('editor.formatting')}
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow"
+      >
+        {FORMATS.map(({ name, command, icon }) => {
+          const isActive = Boolean(formats?.[name].isActive);
+          return (
+            <Touchable
+              key={name}
+              role="switch"
+              aria-label={t(`editor.formats.${name}`)}
+              aria-checked={isActive}
+              hitSlop={2}
+              onPress={() => onCommand(command)}
+              className={`h-11 min-w-10 grow items-center justify-center rounded-thumbnail ${isActive ? 'bg-primary-surface' : ''}`}
+            >
+              <Icon
+                icon={icon}
+                color={isActive ? 'primary' : 'textSecondary'}
+              />
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+      <View className="h-6 w-px bg-border" />
+      <IconButton
+        icon={faCamera}
+        color="textSecondary"
+        label={t('editor.photos.attach')}
+        onPress={onAddPhoto}
+      />
+      <IconButton
+        icon={faCheck}
+        variant="primary"
+        label={t('common.done')}
+        className="mx-0.5"
+        onPress={onDone}
+      />
+    </FloatingBar>
+  );
+}
