@@ -54,7 +54,7 @@ function PhotoPager({ photos, initialIndex, onClose }) {
             photo={photo}
             resizeMode="contain"
             label={t('photoViewer.photo', { number: photoIndex + 1, total })}
-            style={{ width, height, backgroundColor: 'transparent' }}
+            style={{ width, height }}
           />
         </Animated.View>
       </View>

@@ -1,15 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { RETENTION_DAYS } from '../../constants/journal';
-import { useConfirm, useToast } from '../../context/FeedbackContext';
+import { useConfirm } from '../../context/FeedbackContext';
 import { useServices } from '../../context/ServicesContext';
+import { useUndoToast } from '../journal/useUndoToast';
 
 /** Returns the function that asks, deletes the entry and offers Undo. */
 export function useDeleteEntry(entryId, { beforeDelete, onDeleted }) {
   const { t } = useTranslation();
   const { journal } = useServices();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
 
   const deletion = useMutation({
     async mutationFn() {
@@ -19,11 +20,7 @@ export function useDeleteEntry(entryId, { beforeDelete, onDeleted }) {
     async onSuccess({ entryCount, undo }) {
       await onDeleted();
       if (entryCount > 0) {
-        showToast({
-          message: t('deleteEntry.done'),
-          actionLabel: t('common.undo'),
-          onAction: undo,
-        });
+        showUndoToast(t('deleteEntry.done'), undo);
       }
     },
   });

@@ -1,9 +1,6 @@
 import EventEmitter from 'eventemitter3';
 import { v4 as createUuid } from 'uuid';
-import {
-  getFieldErrors,
-  toEntryFields,
-} from '../../domain/editor/draftFields';
+import { getFieldErrors, toEntryFields } from '../../domain/editor/draftFields';
 import {
   isBlankEntry,
   parseEntryFields,

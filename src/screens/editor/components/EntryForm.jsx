@@ -68,7 +68,7 @@ export function EntryForm(draftParams) {
 
   const getSheetProps = name => ({
     isVisible: sheetName === name,
-    onClose: () => setSheetName(current => (current === name ? null : current)),
+    onClose: () => setSheetName(null),
   });
 
   return (
