@@ -17,7 +17,7 @@ const PHOTO_FILE_NAMES = {
   pools: 'tide-pools.jpg',
   tent: 'night-sky-tent.jpg',
 };
-const PHOTO_SIZE = { width: 900, height: 1200 };
+const PORTRAIT_PHOTO_NAMES = ['city', 'forest', 'tent'];
 // In the order of the tag palette.
 const TAG_NAMES = [
   'Walks',

@@ -1,3 +1,4 @@
+import escapeRegExp from 'lodash/escapeRegExp';
 import { getTokenText, parseBody, serializeBody } from './body';
 import { parseQuery, tokenizeText } from './searchTerms';
 
@@ -28,22 +29,43 @@ function matchToken(token, term) {
   return isMatch ? [[token.start, token.end]] : [];
 }
 
-function* generateMatches(text, terms) {
+/**
+ * Finds where a match is possible: at a term's own letters, or at a non-ASCII
+ * character or apostrophe, which folding may change. Tokenizing only there is
+ * many times faster than tokenizing a whole entry.
+ */
+function createCandidatePattern(terms) {
+  const literals = terms.map(
+    ({ kind, forms }) =>
+      (kind === 'word' ? '(?<![a-z0-9])' : '') + escapeRegExp(forms[0]),
+  );
+  return new RegExp(`(?:${literals.join('|')}|['\\u0080-\\uffff])\\S*`, 'gi');
+}
+
+/** Matched ranges by start, stopping once there are at least `limit`. */
+function findMatches(text, terms, limit = Infinity) {
   if (terms.length === 0) {
-    return;
+    return [];
   }
-  for (const token of tokenizeText(text)) {
-    const ranges = terms.flatMap(term => matchToken(token, term));
-    if (ranges.length > 0) {
-      yield* ranges.sort((left, right) => left[0] - right[0]);
+  const ranges = [];
+  const pattern = createCandidatePattern(terms);
+  let candidate;
+  while (ranges.length < limit && (candidate = pattern.exec(text))) {
+    let start = candidate.index;
+    while (start > 0 && /\S/.test(text[start - 1])) {
+      start -= 1;
     }
+    tokenizeText(text.slice(start, pattern.lastIndex))
+      .flatMap(token => terms.flatMap(term => matchToken(token, term)))
+      .forEach(range => ranges.push([start + range[0], start + range[1]]));
   }
+  return ranges.sort((left, right) => left[0] - right[0]);
 }
 
 /** Sorted, disjoint `[start, end]` ranges of `text` that match `terms`. */
 export function findTermRanges(text, terms) {
   const ranges = [];
-  for (const [start, end] of generateMatches(text, terms)) {
+  for (const [start, end] of findMatches(text, terms)) {
     const previous = ranges.at(-1);
     // A joiner between two matches belongs to one emoji, which must not split.
     const previousEnd =
@@ -106,7 +128,7 @@ function alignToCodePoint(text, index) {
 }
 
 function getExcerptStart(text, terms) {
-  const [matchStart] = generateMatches(text, terms).next().value ?? [0];
+  const [matchStart] = findMatches(text, terms, 1)[0] ?? [0];
   if (matchStart <= LEADING_CONTEXT_LENGTH) {
     return 0;
   }

@@ -68,34 +68,31 @@ function getWordForms(word) {
 }
 
 /**
- * Yields `{ kind, forms, start, end }` for each 'word', each 'symbol', and each
+ * Returns `{ kind, forms, start, end }` for each 'word', each 'symbol', and each
  * 'run' of an unspaced script. A run's forms are its characters, and `offsets`
- * holds where each starts.
+ * holds where each starts. No token spans whitespace.
  */
-export function* tokenizeText(text) {
-  let run = null;
-  for (const match of text.matchAll(TOKEN_PATTERN)) {
-    const [source, unspacedCharacter, word] = match;
-    const start = match.index;
+export function tokenizeText(text) {
+  const tokens = [];
+  let match;
+  while ((match = TOKEN_PATTERN.exec(text)) !== null) {
+    const { 0: source, 1: unspacedCharacter, 2: word, index: start } = match;
     const end = start + source.length;
-    if (run && !(unspacedCharacter && run.end === start)) {
-      yield run;
-      run = null;
-    }
     if (unspacedCharacter) {
-      run ??= { kind: 'run', forms: [], offsets: [], start };
+      if (tokens.at(-1)?.kind !== 'run' || tokens.at(-1).end !== start) {
+        tokens.push({ kind: 'run', forms: [], offsets: [], start });
+      }
+      const run = tokens.at(-1);
       run.forms.push(foldText(source));
       run.offsets.push(start);
       run.end = end;
     } else if (word) {
-      yield { kind: 'word', forms: getWordForms(word), start, end };
+      tokens.push({ kind: 'word', forms: getWordForms(word), start, end });
     } else {
-      yield { kind: 'symbol', forms: [foldText(source)], start, end };
+      tokens.push({ kind: 'symbol', forms: [foldText(source)], start, end });
     }
   }
-  if (run) {
-    yield run;
-  }
+  return tokens;
 }
 
 /**
@@ -103,7 +100,7 @@ export function* tokenizeText(text) {
  * only when the query holds nothing else.
  */
 export function parseQuery(query) {
-  const tokens = [...tokenizeText(query ?? '')].filter(
+  const tokens = tokenizeText(query ?? '').filter(
     token => token.forms.length > 0,
   );
   const significantTokens = tokens.filter(

@@ -1,3 +1,7 @@
 export function createSyncService() {
-  return {};
+  return {
+    isEnabled: () => false,
+    prioritizePhoto() {},
+    listConflicts: async () => [],
+  };
 }
