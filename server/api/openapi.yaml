@@ -7,6 +7,10 @@ info:
 
     Timestamps are integer milliseconds since the Unix epoch. Text lengths count Unicode code
     points. Every failure has an `Error` body; clients branch on its `code`.
+
+    The server enforces three extensions: `x-requires-pro`, `x-limited-by-ip`, and
+    `x-max-body-bytes`, which raises the default limit of 128 KiB and leaves the validation of
+    the body to the operation.
 security:
   - bearerAuth: []
 
@@ -27,6 +31,7 @@ paths:
   /auth/code:
     post:
       operationId: requestSignInCode
+      x-limited-by-ip: true
       summary: Mail a 6-digit sign-in code
       description: |
         The response is the same whether or not the address has an account. A new code replaces
@@ -48,6 +53,7 @@ paths:
   /auth/verify:
     post:
       operationId: verifySignInCode
+      x-limited-by-ip: true
       summary: Exchange a mailed code for a session
       description: |
         Creates the account at the first sign-in. A code lasts 10 minutes, works once and is
@@ -81,6 +87,7 @@ paths:
       - $ref: '#/components/parameters/Provider'
     get:
       operationId: startProviderSignIn
+      x-limited-by-ip: true
       summary: Start Apple or Google sign-in
       description: |
         The OAuth authorization endpoint for the app, opened in the system browser with PKCE.
@@ -106,6 +113,10 @@ paths:
           in: query
           required: true
           schema: { type: string, pattern: '^S256$' }
+        - name: login_hint
+          in: query
+          description: Forwarded to the provider.
+          schema: { type: string, maxLength: 254 }
       responses:
         '302': { $ref: '#/components/responses/Redirect' }
         default: { $ref: '#/components/responses/Error' }
@@ -148,6 +159,7 @@ paths:
   /auth/token:
     post:
       operationId: exchangeAuthorizationCode
+      x-limited-by-ip: true
       summary: Finish Apple or Google sign-in
       description: 'The code works once. Errors: `authorization_invalid`, `rate_limited`.'
       security: []
@@ -311,6 +323,8 @@ paths:
   /sync:
     post:
       operationId: syncRecords
+      x-max-body-bytes: 8388608
+      x-requires-pro: true
       summary: Push changed records and pull one page of changes
       description: |
         Needs Pro. At most 500 records and 8 MiB. Retrying a request is harmless. Errors:
@@ -333,6 +347,8 @@ paths:
       - $ref: '#/components/parameters/MediaId'
     put:
       operationId: uploadPhoto
+      x-max-body-bytes: 10485760
+      x-requires-pro: true
       summary: Upload a journal photo
       description: |
         Needs Pro. Images are immutable: repeating an upload returns the stored one. Errors:
@@ -354,6 +370,8 @@ paths:
       - $ref: '#/components/parameters/MediaId'
     put:
       operationId: uploadPostcard
+      x-max-body-bytes: 10485760
+      x-requires-pro: true
       summary: Upload a postcard before sending its letter
       description: The rules and errors are those of a photo upload.
       requestBody: { $ref: '#/components/requestBodies/Image' }
@@ -388,6 +406,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     post:
       operationId: addFriend
+      x-requires-pro: true
       summary: Add a friend by island code; the friendship is mutual
       description: |
         Needs Pro. Errors: `pro_required`, `invalid_island_code`, `own_island_code`,
@@ -448,6 +467,7 @@ paths:
   /letters:
     post:
       operationId: sendLetter
+      x-requires-pro: true
       summary: Send a letter to a friend
       description: |
         Needs Pro. Repeating an `id` returns the stored letter and delivers nothing. Errors:
