@@ -1,3 +1,10 @@
+import { NativeModules } from 'react-native';
+
 export function createClockAdapter() {
-  return {};
+  return {
+    now: () => Date.now(),
+
+    // performance.now() stops while the device sleeps; this clock does not.
+    getMonotonicMs: () => NativeModules.MonotonicClock.getElapsedMs(),
+  };
 }

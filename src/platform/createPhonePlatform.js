@@ -23,7 +23,8 @@ import { createBillingAdapter } from './createBillingAdapter';
 import { createPushAdapter } from './createPushAdapter';
 import { PHONE_VIEWS } from './views';
 
-// Each factory receives `apiUrl` and every adapter listed above it.
+// Each factory receives the options of createPhonePlatform and every adapter
+// listed above it.
 const ADAPTER_FACTORIES = {
   clock: createClockAdapter,
   storage: createStorageAdapter,
@@ -50,10 +51,13 @@ const ADAPTER_FACTORIES = {
   push: createPushAdapter,
 };
 
-/** `factoryOverrides` replaces adapters by name; only dev entries pass it. */
-export function createPhonePlatform({ apiUrl, factoryOverrides }) {
+/**
+ * `options` holds `apiUrl`, `appLinkHost` and `waitForServices`.
+ * `factoryOverrides` replaces adapters by name; only dev entries pass it.
+ */
+export function createPhonePlatform({ factoryOverrides, ...options }) {
   const factories = { ...ADAPTER_FACTORIES, ...factoryOverrides };
-  const platform = { apiUrl, views: PHONE_VIEWS };
+  const platform = { ...options, views: PHONE_VIEWS };
   for (const [name, createAdapter] of Object.entries(factories)) {
     platform[name] = createAdapter(platform);
   }

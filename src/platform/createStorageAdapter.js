@@ -1,3 +1,12 @@
+import { createMMKV } from 'react-native-mmkv';
+
 export function createStorageAdapter() {
-  return {};
+  const mmkv = createMMKV();
+
+  return {
+    getString: key => mmkv.getString(key),
+    setString: (key, value) => mmkv.set(key, value),
+    remove: key => mmkv.remove(key),
+    listKeys: () => mmkv.getAllKeys(),
+  };
 }

@@ -1,0 +1,36 @@
+import { AppRegistry } from 'react-native';
+import { name as appName } from '../app.json';
+import { App } from './App';
+import { createPhonePlatform } from './platform/createPhonePlatform';
+import { createServices } from './services/createServices';
+
+/**
+ * Starts the app on a phone; `options` go to createPhonePlatform.
+ *
+ * The platform is built at once, because its adapters register the background
+ * handlers that a headless start needs. The services start once, for the first
+ * render or the first native event.
+ */
+export function registerApp(options) {
+  let servicesPromise = null;
+
+  function loadServices() {
+    servicesPromise ??= createServices(platform).catch(error => {
+      // Lets the error screen's Retry launch again.
+      servicesPromise = null;
+      throw error;
+    });
+    return servicesPromise;
+  }
+
+  const platform = createPhonePlatform({
+    ...options,
+    waitForServices: loadServices,
+  });
+
+  function Root() {
+    return <App platform={platform} loadServices={loadServices} />;
+  }
+
+  AppRegistry.registerComponent(appName, () => Root);
+}
