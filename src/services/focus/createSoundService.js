@@ -6,11 +6,12 @@ const PREVIEW_DURATION_MS = 8000;
  * Decides which one sound is audible: a preview, else the active session's
  * sound, else the island's waves. FocusHost plays it.
  */
-export function createSoundService({ settings, changes }) {
+export function createSoundService({ platform, settings, changes }) {
   let sessionSound = null;
   let previewSoundId = null;
   let previewTimeout;
-  let wereWavesChosenDuringSession = false;
+  let areWavesSuspended = false;
+  let unsubscribe;
 
   const publishChange = () => changes.publish('sounds', { source: 'device' });
   const areWavesOn = () => settings.get(WAVES_ON_SETTING);
@@ -21,11 +22,20 @@ export function createSoundService({ settings, changes }) {
     publishChange();
   }
 
+  /** After a session that ends in the background, the phone stays quiet. */
+  function restoreWaves() {
+    const isVisible = platform.appState.getState() === 'active';
+    if (areWavesSuspended && sessionSound === null && isVisible) {
+      areWavesSuspended = false;
+      publishChange();
+    }
+  }
+
   return {
     areWavesOn,
 
     setWavesOn(isOn) {
-      wereWavesChosenDuringSession = sessionSound !== null;
+      areWavesSuspended = false;
       settings.set(WAVES_ON_SETTING, isOn);
     },
 
@@ -36,16 +46,16 @@ export function createSoundService({ settings, changes }) {
       if (sessionSound && sessionSound.soundId !== SILENCE) {
         return sessionSound.isPlaying ? sessionSound.soundId : SILENCE;
       }
-      // A silent session mutes the waves too, until they are switched on again.
-      const areWavesMuted = sessionSound && !wereWavesChosenDuringSession;
-      return areWavesOn() && !areWavesMuted ? 'waves' : SILENCE;
+      return areWavesOn() && !areWavesSuspended ? 'waves' : SILENCE;
     },
 
     /** `sound` is `{ soundId, isPlaying }`, or null when no session is active. */
     setSessionSound(sound) {
+      // A silent session suspends the waves too, until they are switched on.
+      areWavesSuspended ||= sessionSound === null && sound !== null;
       sessionSound = sound;
-      wereWavesChosenDuringSession &&= sound !== null;
       setPreview(null);
+      restoreWaves();
     },
 
     startPreview(soundId) {
@@ -54,7 +64,14 @@ export function createSoundService({ settings, changes }) {
     },
 
     stopPreview: () => setPreview(null),
-    isPreviewing: () => previewSoundId !== null,
-    onDispose: () => clearTimeout(previewTimeout),
+
+    onLaunch() {
+      unsubscribe = platform.appState.subscribe(restoreWaves);
+    },
+
+    onDispose() {
+      unsubscribe();
+      clearTimeout(previewTimeout);
+    },
   };
 }

@@ -51,6 +51,18 @@ test('mutes the waves in a silent session until they are chosen again', async ()
   expect(sounds.getAudibleSoundId()).toBe('waves');
 });
 
+test('holds the waves back after a session that ends in the background', async () => {
+  const { sounds, focus, platform } = await startSessionOverWaves('rain');
+  await platform.appState.setState('background');
+  platform.clock.advance(25 * 60_000);
+  await focus.refresh();
+  expect(sounds.getAudibleSoundId()).toBe('silence');
+
+  await platform.appState.setState('active');
+
+  expect(sounds.getAudibleSoundId()).toBe('waves');
+});
+
 test('ends a preview after 8 seconds', async () => {
   const { sounds } = await createTestServices();
   jest.useFakeTimers();

@@ -1,0 +1,18 @@
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { IconTile } from '../../../components/IconTile';
+
+export function StatTile({ icon, tone, value, caption }) {
+  return (
+    <Card accessible className="grow flex-row items-center gap-2.5 p-3.5">
+      <IconTile icon={icon} tone={tone} size={40} />
+      <View className="shrink">
+        <AppText variant="title">{value}</AppText>
+        <AppText variant="caption" color="textMuted">
+          {caption}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
