@@ -3,26 +3,39 @@ import { useWindowDimensions } from 'react-native';
 import { AppText } from '../AppText';
 
 const NARROW_SCREEN_WIDTH = 360;
+const COMPACT_TEXT = { fontSize: 11, lineHeight: 14, letterSpacing: -0.2 };
 
-/** A species' short name, sized for a tile a quarter of the screen wide. */
-export function PlantLabel({ speciesId, numberOfLines = 1 }) {
+/**
+ * A species' short name, with its `stage` if given, sized for a tile a quarter
+ * of the screen wide.
+ */
+export function PlantLabel({ speciesId, stage }) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
+  const textProps = {
+    variant: 'caption',
+    numberOfLines: 1,
+    maxFontSizeMultiplier: 1.2,
+  };
 
   return (
-    <AppText
-      variant="caption"
-      color="textSecondary"
-      numberOfLines={numberOfLines}
-      maxFontSizeMultiplier={1.2}
-      className="text-center"
-      style={
-        width < NARROW_SCREEN_WIDTH
-          ? { fontSize: 11, letterSpacing: -0.2 }
-          : undefined
-      }
-    >
-      {t([`species.${speciesId}.shortName`, `species.${speciesId}.name`])}
-    </AppText>
+    <>
+      <AppText
+        {...textProps}
+        style={width < NARROW_SCREEN_WIDTH ? COMPACT_TEXT : undefined}
+      >
+        {t([`species.${speciesId}.shortName`, `species.${speciesId}.name`])}
+      </AppText>
+      {stage !== undefined && (
+        <AppText
+          {...textProps}
+          weight="regular"
+          color="textMuted"
+          style={COMPACT_TEXT}
+        >
+          {t(`garden.stages.${stage}`)}
+        </AppText>
+      )}
+    </>
   );
 }

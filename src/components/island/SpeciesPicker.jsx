@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { FINAL_STAGE, SPECIES } from '../../constants/garden';
 import { isProSpecies } from '../../domain/island/garden';
 import { useIsPro } from '../../hooks/useIsPro';
@@ -25,6 +24,7 @@ export function SpeciesPicker({ speciesId, onChange }) {
           <Touchable
             key={species.id}
             role="radio"
+            aria-label={t(`species.${species.id}.name`)}
             aria-checked={isSelected}
             className={`grow items-center gap-1 rounded-input border-2 py-2 ${isSelected ? 'border-primary bg-primary-surface' : 'border-surface bg-surface'}`}
             onPress={() => onChange(species.id)}
@@ -34,9 +34,7 @@ export function SpeciesPicker({ speciesId, onChange }) {
               stage={FINAL_STAGE}
               height={62}
             />
-            <View className="grow justify-center">
-              <PlantLabel speciesId={species.id} numberOfLines={2} />
-            </View>
+            <PlantLabel speciesId={species.id} />
             {isProSpecies(species) && !isPro && <ProBadge />}
           </Touchable>
         );

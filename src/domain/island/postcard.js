@@ -1,17 +1,34 @@
 import { MAX_CAPTION_LENGTH } from '../../constants/island';
 
 export const POSTCARD_SIZE_PX = { width: 1500, height: 1860 };
+export const POSTCARD_ASPECT_RATIO =
+  POSTCARD_SIZE_PX.width / POSTCARD_SIZE_PX.height;
 
-// More lines than this would not fit beneath the picture.
-const MAX_CAPTION_LINE_COUNT = 2;
-
-/** Drops blank lines and joins the excess ones, so that no word is cut off. */
-export function normalizeCaption(text) {
-  const lines = text
-    .split('\n')
-    .map(line => line.trim().replace(/\s+/g, ' '))
-    .filter(line => line !== '');
-  return lines.join(lines.length > MAX_CAPTION_LINE_COUNT ? ' ' : '\n');
-}
+/** Pasted line breaks become spaces, so the caption fits under the picture. */
+export const normalizeCaption = text => text.trim().replace(/\s+/g, ' ');
 
 export const isCaptionValid = text => [...text].length <= MAX_CAPTION_LENGTH;
+
+const MAX_CAPTION_FONT_SIZE = 17;
+// The caption box's usable area divided by one letter's area at font size 1.
+const CAPTION_CAPACITY = 17_000;
+
+function getRelativeWidth(character) {
+  // From the arrows block on, characters are symbols, CJK or emoji.
+  if (character.codePointAt(0) >= 0x2190) {
+    return 2.2;
+  }
+  return /[\p{Lu}mw@%]/u.test(character) ? 1.6 : 1;
+}
+
+/** The font size, on a postcard 350 units wide, at which `caption` fits. */
+export function getCaptionFontSize(caption) {
+  const totalWidth = [...caption].reduce(
+    (sum, character) => sum + getRelativeWidth(character),
+    0,
+  );
+  return Math.min(
+    MAX_CAPTION_FONT_SIZE,
+    Math.sqrt(CAPTION_CAPACITY / totalWidth),
+  );
+}

@@ -1,3 +1,60 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IslandScene } from '../../components/island/IslandScene';
+import { PlantSeedSheet } from '../../components/island/PlantSeedSheet';
+import { useGarden } from '../../hooks/island/useGarden';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { PlantSheet } from '../garden/components/PlantSheet';
+import { IslandActions } from './components/IslandActions';
+import { IslandGreeting } from './components/IslandGreeting';
+import { FIRST_PLANT_SLOT, PlantTargets } from './components/PlantTargets';
+import { TodayCard } from './components/TodayCard';
+
+const SCENE_OFFSET_Y = -36;
+const RAISED_TAB_CLEARANCE = 32;
+
 export function IslandScreen() {
-  return null;
+  const { top } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const { data: garden } = useGarden();
+  const [openPlantId, setOpenPlantId] = useState(null);
+  const [isPlanting, setIsPlanting] = useState(false);
+
+  return (
+    <View className="flex-1">
+      <IslandScene offsetY={SCENE_OFFSET_Y} />
+      {garden && (
+        <PlantTargets
+          plants={garden.plants}
+          offsetY={SCENE_OFFSET_Y}
+          onOpenPlant={setOpenPlantId}
+          onPlantFirstSeed={() => setIsPlanting(true)}
+        />
+      )}
+      <View
+        pointerEvents="box-none"
+        className="flex-1 justify-between"
+        style={{
+          paddingTop: top + 8,
+          paddingBottom: bottomInset + RAISED_TAB_CLEARANCE,
+        }}
+      >
+        <View
+          pointerEvents="box-none"
+          className="flex-row items-start gap-2 px-5"
+        >
+          <IslandGreeting plants={garden?.plants} />
+          <IslandActions />
+        </View>
+        <TodayCard minToNextSeed={garden?.minToNextSeed} />
+      </View>
+      <PlantSheet plantId={openPlantId} onClose={() => setOpenPlantId(null)} />
+      <PlantSeedSheet
+        isVisible={isPlanting}
+        slot={FIRST_PLANT_SLOT}
+        onClose={() => setIsPlanting(false)}
+      />
+    </View>
+  );
 }
