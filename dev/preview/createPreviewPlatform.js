@@ -3,6 +3,7 @@ import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import { createStandIns } from '../standIns/createStandIns';
 import { STAND_IN_VIEWS } from '../standIns/views';
 import { chooseImages } from './chooseImages';
+import { renderJpeg } from './renderJpeg';
 import { signInBrowser, storeAccountStorage } from './accountHost';
 
 const objectUrlsByBytes = new WeakMap();
@@ -33,6 +34,7 @@ export async function createPreviewPlatform({ apiUrl, stores }) {
     WebSocketClass: WebSocket,
     createUri,
     chooseImages,
+    renderJpeg,
     signInBrowser,
     storeAccountStorage,
     onShareFile: downloadFile,
