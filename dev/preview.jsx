@@ -7,12 +7,15 @@ import { createServices } from '../src/services/createServices';
 import { createBrowserStores } from './preview/createBrowserStores';
 import { createPreviewPlatform } from './preview/createPreviewPlatform';
 import { readSamplePhoto } from './preview/readSamplePhoto';
+import { loadGeneratedJournal } from './sampleJournal/loadGeneratedJournal';
+import { loadSampleGarden } from './sampleJournal/loadSampleGarden';
+import { loadSampleJournal } from './sampleJournal/loadSampleJournal';
+import { loadSampleSessions } from './sampleJournal/loadSampleSessions';
 
 const parameters = new URLSearchParams(location.search);
 const deviceName = parameters.get('device') ?? 'first';
 const apiUrl = parameters.get('api') ?? 'http://localhost:8080';
 const killedFlagKey = `tideleaf.${deviceName}.isKilled`;
-const SAMPLE = import.meta.glob('./sampleJournal/load*Journal.js');
 
 async function startDevice() {
   const stores = await createBrowserStores(deviceName);
@@ -62,16 +65,13 @@ async function startDevice() {
     },
 
     async loadSampleJournal() {
-      const { loadSampleJournal } =
-        await SAMPLE['./sampleJournal/loadSampleJournal.js']();
-      await loadSampleJournal(await device.loadServices(), {
-        readPhotoBytes: readSamplePhoto,
-      });
+      const services = await device.loadServices();
+      await loadSampleJournal(services, { readPhotoBytes: readSamplePhoto });
+      await loadSampleSessions(services);
+      await loadSampleGarden(services);
     },
 
     async loadGeneratedJournal(entryCount) {
-      const { loadGeneratedJournal } =
-        await SAMPLE['./sampleJournal/loadGeneratedJournal.js']();
       await loadGeneratedJournal(await device.loadServices(), { entryCount });
     },
 
