@@ -122,7 +122,7 @@ export function createGardenService({
     },
 
     /** Spends a seed. Without `slot`, the plant takes the first empty one. */
-    plantSeed: ({ speciesId, slot, plantedAt = platform.clock.now() }) =>
+    plantSeed: ({ speciesId, slot }) =>
       updatePlants(({ plants, seedCount }) => {
         assertSpeciesAvailable(speciesId);
         if (seedCount === 0) {
@@ -133,7 +133,7 @@ export function createGardenService({
           {
             id: createUuid(),
             speciesId,
-            plantedAt,
+            plantedAt: platform.clock.now(),
             slot: selectEmptySlot(plants, slot),
           },
         ];
@@ -164,14 +164,10 @@ export function createGardenService({
         return setSlot(plants, plant, null);
       }),
 
-    /** Returns a stored plant to `slot`, or to the first empty one. */
-    restorePlant: ({ plantId, slot }) =>
+    /** Returns a stored plant to the first empty slot. */
+    restorePlant: plantId =>
       updatePlants(({ plants }) =>
-        setSlot(
-          plants,
-          getPlant(plants, plantId),
-          selectEmptySlot(plants, slot),
-        ),
+        setSlot(plants, getPlant(plants, plantId), selectEmptySlot(plants)),
       ),
 
     onLaunch() {

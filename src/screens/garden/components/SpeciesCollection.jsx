@@ -21,7 +21,7 @@ export function SpeciesCollection({ collectedSpeciesIds }) {
         })}
         className="mt-1"
       />
-      <Card className="p-2">
+      <Card className="mb-4 p-2">
         <TileGrid columnCount={6} gap={0}>
           {SPECIES.map(({ id }) => {
             const isCollected = collectedSpeciesIds.includes(id);

@@ -37,9 +37,7 @@ export function StoredPlants({ plants }) {
               aria-label={t('garden.putBack', { plantName })}
               disabled={restoring.isPending}
               className="items-center py-2"
-              onPress={() =>
-                restoring.mutate({ plantId: plant.id }, { onSuccess })
-              }
+              onPress={() => restoring.mutate(plant.id, { onSuccess })}
             >
               <PlantSprite
                 speciesId={plant.speciesId}
