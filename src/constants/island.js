@@ -13,7 +13,7 @@ export const ISLAND_THEMES = [
   {
     id: 'sunset',
     isPro: false,
-    skyColors: ['#473D86', '#B56096', '#FF9F7A', '#FFD994'],
+    skyColors: ['#473D86', '#A9558F', '#FF9F7A', '#FFD994'],
     skyLocations: [0, 0.6, 0.84, 1],
     seaColors: ['#FDBF92', '#DE8A94', '#8C68A2', '#454583'],
     textColor: '#FFFFFF',

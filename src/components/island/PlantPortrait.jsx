@@ -3,8 +3,8 @@ import { PlantSprite } from './PlantSprite';
 import { SeedSprite } from './SeedSprite';
 
 // Early stages fill only the bottom of their viewBox, so they are enlarged.
-const HEIGHT_RATIOS_BY_STAGE = [1.5, 1.2, 1, 0.88];
-const BOTTOM_RATIOS_BY_STAGE = [0.16, 0.11, 0.07, 0.06];
+const HEIGHT_RATIOS_BY_STAGE = [1.5, 1.2, 0.96, 0.82];
+const BOTTOM_RATIOS_BY_STAGE = [0.16, 0.11, 0.09, 0.08];
 
 /** `plant` in a circle. Null shows a seed, and undefined an empty circle. */
 export function PlantPortrait({ plant, size, isSilhouette = false }) {
