@@ -1,6 +1,5 @@
 import { selectMatchingKeys } from './searchIndex';
 import { selectNeighborKey } from './sortKeyAllocation';
-import { queryByIds } from './sql';
 
 // An entry's key is `{ id, createdAtMs }`, or `{ id, position }` in a
 // collection's own order. A page's cursor is the key of its last entry, and
@@ -70,22 +69,6 @@ export async function getEntryKey(database, filter, entryId) {
         [entryId],
       );
   return key ?? null;
-}
-
-/** What a list shows of each entry, with at most `textLength` characters. */
-export function listEntrySummaries(database, ids, textLength) {
-  return queryByIds(
-    database,
-    ids,
-    list => `SELECT entries.id, title, template_id AS templateId, mood,
-        created_at AS createdAt, substr(text, 1, ?) AS text, note,
-        entries.sync_state AS syncState
-      FROM entries
-      CROSS JOIN entry_bodies ON entry_id = entries.id
-      LEFT JOIN favorites ON favorites.id = entries.id AND favorites.deleted_at IS NULL
-      WHERE entries.id IN (${list})`,
-    [textLength],
-  );
 }
 
 export async function countMatchingEntries(database, filter) {

@@ -175,6 +175,15 @@ export function selectMatchingKeys(filter) {
   return { sql: [SELECT_MATCHES, ...conditions].join(' AND '), parameters };
 }
 
+/** Lists `{ tagId, entryCount }` for the whole journal, without a join. */
+export function listIndexedTagCounts(database) {
+  return database.query(
+    `SELECT id AS tagId, (SELECT count(*) FROM entry_search_index
+      WHERE entry_search_index MATCH ${selectLabel('tag', 'id')}) AS entryCount
+    FROM tags WHERE canonical_id = id`,
+  );
+}
+
 /** Lists `{ word, entryCount }` for indexed words of the given `lengths`. */
 export function listIndexedWords(database, { prefix, lengths }) {
   return database.query(

@@ -30,25 +30,31 @@ function matchToken(token, term) {
 }
 
 /**
- * Finds where a match is possible: at a term's own letters, or at a non-ASCII
- * character or apostrophe, which folding may change. Tokenizing only there is
- * many times faster than tokenizing a whole entry.
+ * Prepares `query` for matching many texts. The pattern finds where a match is
+ * possible: at a term's own letters, or at a non-ASCII character or apostrophe,
+ * which folding may change. Tokenizing only there is many times faster than
+ * tokenizing a whole entry.
  */
-function createCandidatePattern(terms) {
+export function compileQuery(query) {
+  const terms = parseQuery(query);
   const literals = terms.map(
     ({ kind, forms }) =>
       (kind === 'word' ? '(?<![a-z0-9])' : '') + escapeRegExp(forms[0]),
   );
-  return new RegExp(`(?:${literals.join('|')}|['\\u0080-\\uffff])\\S*`, 'gi');
+  const pattern = new RegExp(
+    `(?:${literals.join('|')}|['\\u0080-\\uffff])\\S*`,
+    'gi',
+  );
+  return { terms, pattern };
 }
 
 /** Matched ranges by start, stopping once there are at least `limit`. */
-function findMatches(text, terms, limit = Infinity) {
+function findMatches(text, { terms, pattern }, limit = Infinity) {
   if (terms.length === 0) {
     return [];
   }
   const ranges = [];
-  const pattern = createCandidatePattern(terms);
+  pattern.lastIndex = 0;
   let candidate;
   while (ranges.length < limit && (candidate = pattern.exec(text))) {
     let start = candidate.index;
@@ -62,10 +68,10 @@ function findMatches(text, terms, limit = Infinity) {
   return ranges.sort((left, right) => left[0] - right[0]);
 }
 
-/** Sorted, disjoint `[start, end]` ranges of `text` that match `terms`. */
-export function findTermRanges(text, terms) {
+/** Sorted, disjoint `[start, end]` ranges of `text` that match the query. */
+export function findRanges(text, compiledQuery) {
   const ranges = [];
-  for (const [start, end] of findMatches(text, terms)) {
+  for (const [start, end] of findMatches(text, compiledQuery)) {
     const previous = ranges.at(-1);
     // A joiner between two matches belongs to one emoji, which must not split.
     const previousEnd =
@@ -80,7 +86,7 @@ export function findTermRanges(text, terms) {
 }
 
 export function findHighlights(text, query) {
-  return findTermRanges(text, parseQuery(query));
+  return findRanges(text, compileQuery(query));
 }
 
 export function splitByHighlights(text, ranges) {
@@ -127,8 +133,8 @@ function alignToCodePoint(text, index) {
   return text.codePointAt(index - 1) > 0xffff ? index + 1 : index;
 }
 
-function getExcerptStart(text, terms) {
-  const [matchStart] = findMatches(text, terms, 1)[0] ?? [0];
+function getExcerptStart(text, compiledQuery) {
+  const [matchStart] = findMatches(text, compiledQuery, 1)[0] ?? [0];
   if (matchStart <= LEADING_CONTEXT_LENGTH) {
     return 0;
   }
@@ -139,13 +145,13 @@ function getExcerptStart(text, terms) {
     : alignToCodePoint(text, contextStart);
 }
 
-/** One line of `text` that starts shortly before the first match of `terms`. */
-export function createExcerpt(text, terms) {
-  const start = getExcerptStart(text, terms);
+/** One line of `text` that starts shortly before the query's first match. */
+export function createExcerpt(text, compiledQuery) {
+  const start = getExcerptStart(text, compiledQuery);
   const end = alignToCodePoint(text, start + EXCERPT_LENGTH);
   return (
     (start > 0 ? ELLIPSIS : '') +
-    text.slice(start, end).replace(/\s+/g, ' ') +
+    text.slice(start, end).replace(/\s{2,}|\n/g, ' ') +
     (end < text.length ? ELLIPSIS : '')
   );
 }

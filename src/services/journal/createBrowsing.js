@@ -7,11 +7,11 @@ import {
   getEntryKey,
   listCalendarEntries,
   listEntryKeys,
-  listEntrySummaries,
   listMonthCounts,
   listMoodCounts,
   listTagCounts,
 } from '../../database/journal/entryQueries';
+import { listEntrySummaries } from '../../database/journal/entrySummaries';
 import { listPhotosByOwner } from '../../database/journal/photos';
 import { getDateFields, loadEntryRows, loadPage } from './entryRows';
 
@@ -102,21 +102,16 @@ export function createBrowsing({ database }) {
         cursor,
         PAGE_SIZE,
       );
-      const [summaries, photosByEntry] = await Promise.all([
-        listEntrySummaries(database, ids, 0),
-        listPhotosByOwner(database, ids),
-      ]);
-      const photos = summaries
-        .sort((left, right) => ids.indexOf(left.id) - ids.indexOf(right.id))
-        .flatMap(({ id, title, createdAt, note }) =>
-          (photosByEntry[id] ?? []).map(photo => ({
-            ...photo,
-            ...getDateFields(createdAt),
-            entryId: id,
-            entryTitle: title,
-            favorite: note !== null,
-          })),
-        );
+      const summaries = await listEntrySummaries(database, ids, 0);
+      const photos = summaries.flatMap(summary =>
+        summary.photos.map(photo => ({
+          ...photo,
+          ...getDateFields(summary.createdAt),
+          entryId: summary.id,
+          entryTitle: summary.title,
+          favorite: summary.note !== null,
+        })),
+      );
       return { photos, nextCursor };
     },
 

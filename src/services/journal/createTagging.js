@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
-import { listTagCounts } from '../../database/journal/entryQueries';
 import { buildMarkEntriesChanged } from '../../database/journal/entryRecords';
+import { listIndexedTagCounts } from '../../database/journal/searchIndex';
 import {
   buildTagAddition,
   buildTagRemoval,
@@ -62,7 +62,7 @@ export function createTagging({ database, writer }) {
     async listTags() {
       const [records, countRows] = await Promise.all([
         listTagRecords(database),
-        listTagCounts(database, {}),
+        listIndexedTagCounts(database),
       ]);
       const counts = new Map(countRows.map(row => [row.tagId, row.entryCount]));
       return filterVisibleTags(records)

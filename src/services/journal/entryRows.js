@@ -1,15 +1,12 @@
-import keyBy from 'lodash/keyBy';
 import { MAX_BODY_LENGTH } from '../../constants/journal';
-import { listEntrySummaries } from '../../database/journal/entryQueries';
-import { listPhotosByOwner } from '../../database/journal/photos';
-import { listTagsByEntry } from '../../database/journal/tags';
+import { listEntrySummaries } from '../../database/journal/entrySummaries';
 import { getEntryDay, getEntryMonth } from '../../domain/journal/entryDate';
 import {
+  compileQuery,
   createExcerpt,
   EXCERPT_LENGTH,
-  findTermRanges,
+  findRanges,
 } from '../../domain/journal/highlights';
-import { parseQuery } from '../../domain/journal/searchTerms';
 
 export function getDateFields(createdAt) {
   return {
@@ -34,39 +31,34 @@ export async function loadPage(listKeys, cursor, pageSize) {
   };
 }
 
-/** Loads the list rows of `ids`, in that order, with three queries. */
-export async function loadEntryRows(database, ids, query) {
-  const terms = parseQuery(query);
-  const textLength = terms.length > 0 ? MAX_BODY_LENGTH : EXCERPT_LENGTH + 1;
-  const [summaries, tagsByEntry, photosByEntry] = await Promise.all([
-    listEntrySummaries(database, ids, textLength),
-    listTagsByEntry(database, ids),
-    listPhotosByOwner(database, ids),
-  ]);
-  const summariesById = keyBy(summaries, 'id');
+function toRow(summary, compiledQuery) {
+  const { title, tags, photos } = summary;
+  const excerpt = createExcerpt(summary.text, compiledQuery);
+  const note = summary.note ?? '';
+  return {
+    id: summary.id,
+    title,
+    titleHighlights: findRanges(title, compiledQuery),
+    excerpt,
+    excerptHighlights: findRanges(excerpt, compiledQuery),
+    note,
+    noteHighlights: findRanges(note, compiledQuery),
+    favorite: summary.note !== null,
+    mood: summary.mood,
+    templateId: summary.templateId,
+    tagIds: tags.map(tag => tag.id),
+    tags,
+    photo: photos[0] ?? null,
+    photoCount: photos.length,
+    syncState: getVisibleSyncState(summary.syncState),
+    ...getDateFields(summary.createdAt),
+  };
+}
 
-  return ids
-    .filter(id => id in summariesById)
-    .map(id => {
-      const { title, text, note, ...summary } = summariesById[id];
-      const excerpt = createExcerpt(text, terms);
-      const tags = tagsByEntry[id] ?? [];
-      const photos = photosByEntry[id] ?? [];
-      return {
-        ...summary,
-        ...getDateFields(summary.createdAt),
-        syncState: getVisibleSyncState(summary.syncState),
-        title,
-        titleHighlights: findTermRanges(title, terms),
-        excerpt,
-        excerptHighlights: findTermRanges(excerpt, terms),
-        favorite: note !== null,
-        note: note ?? '',
-        noteHighlights: findTermRanges(note ?? '', terms),
-        tagIds: tags.map(tag => tag.id),
-        tags,
-        photo: photos[0] ?? null,
-        photoCount: photos.length,
-      };
-    });
+/** Loads the list rows of `ids`, in that order. */
+export async function loadEntryRows(database, ids, query) {
+  const textLength = query ? MAX_BODY_LENGTH : EXCERPT_LENGTH + 1;
+  const summaries = await listEntrySummaries(database, ids, textLength);
+  const compiledQuery = compileQuery(query);
+  return summaries.map(summary => toRow(summary, compiledQuery));
 }
