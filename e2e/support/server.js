@@ -7,8 +7,6 @@ import { test as base, expect } from './fixtures';
 export const test = base.extend({
   /** The real server, one for each worker; see dev/testing/startDevServer.js. */
   server: [
-    // Playwright requires a destructuring pattern here.
-    // eslint-disable-next-line no-empty-pattern
     async ({}, provideFixture) => {
       const server = await startDevServer();
       await provideFixture(server);

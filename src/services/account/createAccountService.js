@@ -6,11 +6,12 @@ import { subscribeToResume } from '../subscribeToResume';
 import { createRevocationQueue } from './createRevocationQueue';
 import { createSessionStore } from './createSessionStore';
 import { createSignInMethods } from './createSignInMethods';
+import { createThemePublisher } from './createThemePublisher';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
 export function createAccountService(services) {
-  const { platform, changes, entitlement } = services;
+  const { platform, changes, entitlement, island } = services;
   const session = createSessionStore(services);
   const revocations = createRevocationQueue(services);
   // Responses that describe the account must be applied in request order.
@@ -58,9 +59,11 @@ export function createAccountService(services) {
   const updateProfile = body =>
     loadAccount(() => api.patch('/account', { body }));
 
+  const publishTheme = createThemePublisher({ session, island, updateProfile });
+
   function refreshInBackground() {
     if (session.isActive()) {
-      refresh().catch(ignoreAppError);
+      refresh().then(publishTheme, ignoreAppError);
     }
   }
 
@@ -144,7 +147,10 @@ export function createAccountService(services) {
           revocations.flush();
           refreshInBackground();
         }),
-        changes.subscribe(({ hasExpired }) => {
+        changes.subscribe(({ topic, hasExpired }) => {
+          if (topic === 'settings') {
+            publishTheme();
+          }
           // The subscription has usually been renewed.
           if (hasExpired) {
             refreshInBackground();

@@ -1,0 +1,74 @@
+import { faCrown } from '@fortawesome/free-solid-svg-icons/faCrown';
+import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText';
+import { FocusedStatusBar } from '../../components/FocusedStatusBar';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { usePlans } from '../../hooks/account/usePlans';
+import { useIsPro } from '../../hooks/useIsPro';
+import { PaywallHero } from './components/PaywallHero';
+import { PlanPicker } from './components/PlanPicker';
+import { ProBenefits } from './components/ProBenefits';
+import { PurchaseFooter } from './components/PurchaseFooter';
+import { SubscriberFooter, SubscriberNotice } from './components/Subscriber';
+
+export function PaywallScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const isPro = useIsPro();
+  const plansQuery = usePlans();
+  const [planName, setPlanName] = useState('annual');
+
+  return (
+    <Screen isFullBleed>
+      <FocusedStatusBar barStyle="light-content" />
+      <ScreenScrollView
+        bounces={false}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: 16 }}
+        footer={
+          isPro ? (
+            <SubscriberFooter />
+          ) : (
+            <PurchaseFooter plan={plansQuery.data?.[planName]} />
+          )
+        }
+      >
+        <PaywallHero />
+        <View className="gap-3.5 px-5">
+          <View className="flex-row items-center gap-2.5">
+            <AppText role="heading" variant="display" className="shrink">
+              {t('paywall.title')}
+            </AppText>
+            <View className="h-8 w-8 items-center justify-center rounded-pill bg-pro-surface">
+              <Icon icon={faCrown} size={16} color="pro" />
+            </View>
+          </View>
+          <ProBenefits />
+          {isPro ? (
+            <SubscriberNotice />
+          ) : (
+            <PlanPicker
+              plansQuery={plansQuery}
+              selectedName={planName}
+              onSelect={setPlanName}
+            />
+          )}
+        </View>
+      </ScreenScrollView>
+      <View className="absolute left-5" style={{ top: top + 2 }}>
+        <IconButton
+          icon={faXmark}
+          variant="scrim"
+          label={t('common.close')}
+          onPress={() => navigation.goBack()}
+        />
+      </View>
+    </Screen>
+  );
+}
