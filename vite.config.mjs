@@ -4,6 +4,7 @@ import react from '@vitejs/plugin-react';
 import tailwindcss from 'tailwindcss';
 import { defineConfig } from 'vite';
 import svgr from 'vite-plugin-svgr';
+import { SVGR_OPTIONS } from './dev/preview/svgrOptions.mjs';
 
 const fromRoot = path => `${import.meta.dirname}/${path}`;
 
@@ -37,7 +38,7 @@ export default defineConfig(({ mode }) => ({
     workletsPlugin,
     svgr({
       include: '**/*.svg',
-      svgrOptions: { native: true, dimensions: false },
+      svgrOptions: SVGR_OPTIONS,
     }),
     react({ jsxImportSource: 'nativewind' }),
   ],

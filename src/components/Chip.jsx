@@ -26,7 +26,7 @@ export function Chip({
   return (
     <Touchable
       hitSlop={{ top: 5, bottom: 5 }}
-      className={`min-h-[34px] max-w-full flex-row items-center justify-center gap-1.5 rounded-pill border px-3 ${variantClass} ${className}`}
+      className={`min-h-[34px] max-w-full flex-row items-center justify-center gap-1.5 rounded-pill border px-2.5 ${variantClass} ${className}`}
       {...touchableProps}
     >
       {leading}

@@ -10,3 +10,9 @@ export function useBottomInset() {
   const { bottom } = useSafeAreaInsets();
   return tabBarHeight ?? Math.max(bottom, MIN_BOTTOM_INSET);
 }
+
+/** The gap beneath a FloatingBar, which may overlap the home indicator's margin. */
+export function useFloatingBarInset() {
+  const { bottom } = useSafeAreaInsets();
+  return Math.max(bottom - 10, MIN_BOTTOM_INSET);
+}

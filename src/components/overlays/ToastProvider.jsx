@@ -9,7 +9,7 @@ import { Touchable } from '../Touchable';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
-const TAB_BAR_CLEARANCE = 96;
+const PLUS_BUTTON_CLEARANCE = 140;
 
 const CurrentToastContext = createContext(null);
 
@@ -60,7 +60,7 @@ export function ToastOutlet() {
       style={[
         elevation.floating,
         {
-          bottom: bottomInset + TAB_BAR_CLEARANCE,
+          bottom: bottomInset + PLUS_BUTTON_CLEARANCE,
           pointerEvents: toast.onAction ? 'auto' : 'none',
         },
       ]}

@@ -1,15 +1,16 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { View } from 'react-native';
+import { BottomFade } from '../../components/BottomFade';
 import { FloatingBar } from '../../components/FloatingBar';
-import { useBottomInset } from '../../hooks/useBottomInset';
+import { useFloatingBarInset } from '../../hooks/useBottomInset';
 import { ActiveSessionBar } from '../../screens/focus/components/ActiveSessionBar';
 import { TabButton } from './TabButton';
 
 /** A screen hides the bar by setting the `tabBarStyle` display to 'none'. */
 export function TabBar({ state, descriptors, navigation }) {
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
-  const bottomInset = useBottomInset();
+  const barInset = useFloatingBarInset();
   const focusedRoute = state.routes[state.index];
 
   function selectTab(route) {
@@ -24,7 +25,7 @@ export function TabBar({ state, descriptors, navigation }) {
     <View
       pointerEvents="box-none"
       className="absolute inset-x-0 bottom-0"
-      style={{ paddingBottom: Math.max(12, bottomInset - 10) }}
+      style={{ paddingBottom: barInset }}
       onLayout={({ nativeEvent: { layout } }) => {
         // A covered screen can report zero, which would shift its content.
         if (layout.height > 0) {
@@ -32,6 +33,7 @@ export function TabBar({ state, descriptors, navigation }) {
         }
       }}
     >
+      {focusedRoute.name !== 'Island' && <BottomFade />}
       <ActiveSessionBar />
       <FloatingBar role="tablist">
         {state.routes.map(route => (
