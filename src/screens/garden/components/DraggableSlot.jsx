@@ -87,6 +87,9 @@ export function DraggableSlot({
       <Animated.View style={[StyleSheet.absoluteFill, ringStyle]}>
         <View className="flex-1 rounded-[24px] border-2 border-primary bg-primary-surface" />
       </Animated.View>
+      {plant && (
+        <View className="absolute inset-1.5 rounded-card bg-surface-muted" />
+      )}
       <GestureDetector gesture={dragGesture}>
         <Animated.View style={[{ flexGrow: 1 }, tileStyle]}>
           <SlotTile
@@ -95,6 +98,8 @@ export function DraggableSlot({
             isArranging
             role="checkbox"
             aria-checked={isSelected}
+            // A dragged tile stays opaque instead of dimming as a pressed one.
+            style={{ opacity: 1 }}
             onPress={onPress}
           />
         </Animated.View>
