@@ -43,7 +43,11 @@ test('setting up and running a session', async ({ openApp, page, capture }) => {
   await press('Close');
   await press('Pause');
   await capture('focus-paused');
+  await app.run(({ services }) =>
+    services.settings.set({ key: 'islandThemeId' }, 'sunset'),
+  );
   await press('Resume');
+  await capture('focus-running-sunset');
   await press('Minimise');
   await capture('focus-minimised');
   await app.openTab('Journal');

@@ -1,3 +1,8 @@
+import { TAG_COLORS } from './theme';
+
+/** A mid green that keeps its hue when translucent, in light and dark. */
+export const CHART_COLOR = TAG_COLORS[0];
+
 export const MODES = ['countdown', 'stopwatch', 'pomodoro'];
 
 export const SILENCE = 'silence';

@@ -7,6 +7,14 @@ import { normalizeLabel, planSession } from './sessionPlan';
 export const MIN_COUNTED_SEC = 60;
 const MAX_UNREVIEWED_STOPWATCH_MS = 12 * millisecondsInHour;
 
+const MAX_KEPT_MIN = 24 * 60;
+
+/** The minutes that can be kept of a stopwatch that needs a review. */
+export const getKeptRange = ({ focusedSec }) => ({
+  min: 0,
+  max: Math.min(MAX_KEPT_MIN, Math.floor(focusedSec / 60)),
+});
+
 const sum = values => values.reduce((total, value) => total + value, 0);
 
 export const isRunning = session => session.intervals.at(-1).endedAt === null;

@@ -23,7 +23,7 @@ const RING_SHARE_OF_HEIGHT = 0.3;
 export function FocusSessionScreen({ navigation }) {
   const { t } = useTranslation();
   const session = useActiveSession();
-  const { textColor } = useIslandTheme();
+  const { textColor, barStyle } = useIslandTheme();
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const { height } = useWindowDimensions();
@@ -60,6 +60,9 @@ export function FocusSessionScreen({ navigation }) {
               session={session}
               size={Math.min(MAX_RING_SIZE, height * RING_SHARE_OF_HEIGHT)}
               color={textColor}
+              className={
+                barStyle === 'light-content' ? 'bg-scrim/20' : 'bg-white/25'
+              }
             />
           </View>
           <View className="gap-3">

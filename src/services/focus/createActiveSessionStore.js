@@ -1,4 +1,8 @@
-import { getProgress, isRunning } from '../../domain/focus/timer';
+import {
+  getProgress,
+  isRunning,
+  listUpcomingPhases,
+} from '../../domain/focus/timer';
 
 const STORAGE_KEY = 'focus.activeSession';
 
@@ -6,6 +10,9 @@ function createSnapshot(session, saveError) {
   const { id, mode, label, soundId, rounds, observedAt } = session;
   const { phase, needsReview } = getProgress(session, observedAt);
   const state = isRunning(session) ? 'running' : 'paused';
+  const [timedPhase] = isRunning(session)
+    ? listUpcomingPhases(session, observedAt)
+    : [];
   return {
     id,
     mode,
@@ -14,6 +21,7 @@ function createSnapshot(session, saveError) {
     rounds,
     state,
     phase,
+    phaseEndsAt: timedPhase?.endsAt ?? null,
     needsReview,
     saveError,
   };

@@ -13,6 +13,7 @@ import { finishSession } from '../../domain/focus/finishSession';
 import { assertInRange } from '../../domain/focus/sessionPlan';
 import {
   createSession,
+  getKeptRange,
   getProgress,
   observeClock,
   pauseSession,
@@ -170,8 +171,7 @@ export function createFocusService(services) {
     withSession(async session => {
       const progress = getProgress(session, session.observedAt);
       if (progress.needsReview) {
-        const max = Math.floor(progress.focusedSec / 60);
-        assertInRange('keptMin', keptMin, { min: 0, max });
+        assertInRange('keptMin', keptMin, getKeptRange(progress));
       }
       const keptMs = (keptMin ?? Infinity) * 60_000;
       const result = await storeResult(session, { keptMs });

@@ -127,6 +127,13 @@ describe('timer', () => {
     expect(focus.getActiveSession().needsReview).toBe(true);
   });
 
+  test('keeps no more than 24 hours of a stopwatch', async () => {
+    const { focus, clock } = await startSession({ mode: 'stopwatch' });
+    clock.advance(5000 * MINUTE_MS);
+
+    await expect(focus.stop({ keptMin: 1441 })).rejects.toThrow('0 to 1440');
+  });
+
   test('keeps the first keptMin minutes of a stopwatch', async () => {
     const { focus, clock } = await startSession({ mode: 'stopwatch' });
     clock.advance(721 * MINUTE_MS);

@@ -7,6 +7,7 @@ import { Card } from '../../../components/Card';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { useConfirm } from '../../../context/FeedbackContext';
 import { useServices } from '../../../context/ServicesContext';
+import { getKeptRange } from '../../../domain/focus/timer';
 import { useSessionCommand } from '../../../hooks/focus/useActiveSession';
 import { formatDuration } from '../../../localization/formatDuration';
 import { DurationPicker } from './DurationPicker';
@@ -18,9 +19,9 @@ function KeepTimeForm() {
   const { focus } = useServices();
   const confirm = useConfirm();
   const stop = useSessionCommand('stop');
-  const [totalMin] = useState(() =>
-    Math.floor(focus.getProgress().focusedSec / 60),
-  );
+  const [progress] = useState(focus.getProgress);
+  const totalMin = Math.floor(progress.focusedSec / 60);
+  const { max } = getKeptRange(progress);
   const [keptMin, setKeptMin] = useState(SUGGESTED_MIN);
 
   async function discardSession() {
@@ -44,7 +45,7 @@ function KeepTimeForm() {
         <DurationPicker
           label={t('focus.review.length')}
           value={keptMin}
-          range={{ min: 1, max: totalMin }}
+          range={{ min: 1, max }}
           onChange={setKeptMin}
         />
       </Card>
@@ -60,13 +61,15 @@ function KeepTimeForm() {
           className="flex-1"
           onPress={discardSession}
         />
-        <Button
-          label={t('focus.review.keepAll')}
-          variant="tonal"
-          size="medium"
-          className="flex-1"
-          onPress={() => stop.mutate({ keptMin: totalMin })}
-        />
+        {totalMin === max && (
+          <Button
+            label={t('focus.review.keepAll')}
+            variant="tonal"
+            size="medium"
+            className="flex-1"
+            onPress={() => stop.mutate({ keptMin: totalMin })}
+          />
+        )}
       </View>
     </>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { useClockSec } from '../../../hooks/focus/useActiveSession';
+import { formatTimeOfDay } from '../../../localization/formatDuration';
 import { ClockText } from './ClockText';
 import { getSessionStatus } from './describeSession';
 import { ProgressRing } from './ProgressRing';
@@ -50,12 +51,12 @@ function RoundDots({ phase, rounds, color }) {
   ));
 }
 
-export function SessionClock({ session, size, color }) {
+export function SessionClock({ session, size, color, className = '' }) {
   const { t } = useTranslation();
-  const { phase, rounds } = session;
+  const { phase, phaseEndsAt, rounds } = session;
 
   return (
-    <View className="items-center">
+    <View className={`items-center self-center rounded-pill ${className}`}>
       <TickingClock phase={phase} size={size} color={color} />
       <AppText
         variant="label"
@@ -65,6 +66,15 @@ export function SessionClock({ session, size, color }) {
       >
         {getSessionStatus(t, session)}
       </AppText>
+      {rounds === null && phaseEndsAt !== null && (
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={1.2}
+          style={{ position: 'absolute', top: '68%', color }}
+        >
+          {t('focus.endsAt', { time: formatTimeOfDay(phaseEndsAt) })}
+        </AppText>
+      )}
       {rounds !== null && (
         <View className="absolute top-[70%] flex-row gap-1.5">
           <RoundDots phase={phase} rounds={rounds} color={color} />

@@ -5,21 +5,24 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
+import { useServices } from '../../../context/ServicesContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { getSessionTitle } from './describeSession';
 import { SessionClock } from './SessionClock';
 import { SessionNotices } from './SessionNotices';
+import { SoundPicker } from './SoundPicker';
 
 /** The Focus tab while the running view is minimised. */
 export function SessionOverview({ session, onOpen }) {
   const { t } = useTranslation();
+  const { focus } = useServices();
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
 
   return (
     <ScreenScrollView>
       <SessionNotices session={session} />
-      <Card className="grow items-center justify-center gap-5 p-4">
+      <Card className="grow items-center justify-center gap-4 p-4">
         <AppText variant="title" className="text-center">
           {getSessionTitle(t, session)}
         </AppText>
@@ -35,6 +38,7 @@ export function SessionOverview({ session, onOpen }) {
           onPress={onOpen}
         />
       </Card>
+      <SoundPicker value={session.soundId} onChange={focus.setSound} />
     </ScreenScrollView>
   );
 }

@@ -3,7 +3,7 @@ import { Card } from '../../../components/Card';
 import { FeaturedPlant } from '../../../components/island/FeaturedPlant';
 
 const MIN_WINDOW_HEIGHT_FOR_PLANT = 700;
-const PLANT_SHARE_OF_HEIGHT = 0.155;
+const PLANT_SHARE_OF_HEIGHT = 0.16;
 
 /** The Focus tab's main card. A short screen leaves out the plant. */
 export function TimerCard({ children }) {

@@ -4,28 +4,35 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { MonthCalendar } from '../../../components/MonthCalendar';
 import { Touchable } from '../../../components/Touchable';
+import { CHART_COLOR } from '../../../constants/focus';
+import { useTheme } from '../../../context/ThemeContext';
 import { getLocalDay } from '../../../domain/focus/localTime';
 import { formatDuration } from '../../../localization/formatDuration';
 import { formatDay } from './formatPeriod';
 
-const SHADES = [
-  { fromMin: 120, className: 'bg-primary', color: 'onPrimary' },
-  { fromMin: 60, className: 'bg-primary/40', color: 'text' },
-  { fromMin: 1, className: 'bg-primary/15', color: 'text' },
-  { fromMin: 0, className: '', color: 'textMuted' },
-];
+function getShade(focusedMin, colors) {
+  if (focusedMin >= 120) {
+    return { backgroundColor: colors.primary, color: 'onPrimary' };
+  }
+  if (focusedMin > 0) {
+    const alpha = focusedMin >= 60 ? '8C' : '38';
+    return { backgroundColor: CHART_COLOR + alpha, color: 'text' };
+  }
+  return { backgroundColor: 'transparent', color: 'textMuted' };
+}
 
 const parseDay = isoDate => getLocalDay(parseISO(isoDate));
 
 /** The month's days, shaded by their minutes. */
 export function FocusCalendar({ stats, today, onShowPeriodOf, onOpenDay }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { firstDay } = stats.period;
 
   function renderDay(isoDate) {
     const day = parseDay(isoDate);
     const focusedMin = stats.bars[day - firstDay]?.focusedMin ?? 0;
-    const shade = SHADES.find(({ fromMin }) => focusedMin >= fromMin);
+    const shade = getShade(focusedMin, colors);
     return (
       <Touchable
         aria-label={t('stats.bar', {
@@ -33,7 +40,8 @@ export function FocusCalendar({ stats, today, onShowPeriodOf, onOpenDay }) {
           duration: formatDuration(focusedMin),
         })}
         disabled={day > today}
-        className={`min-h-11 items-center justify-center rounded-tile border-2 ${shade.className} ${day === today ? 'border-primary' : 'border-transparent'}`}
+        className={`min-h-11 items-center justify-center rounded-tile border-2 ${day === today ? 'border-primary' : 'border-transparent'}`}
+        style={{ backgroundColor: shade.backgroundColor }}
         onPress={() => onOpenDay(day)}
       >
         <AppText

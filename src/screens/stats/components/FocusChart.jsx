@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { G, Path, Text } from 'react-native-svg';
+import { CHART_COLOR } from '../../../constants/focus';
 import { FONTS } from '../../../constants/theme';
 import { useTheme } from '../../../context/ThemeContext';
 import { formatDuration } from '../../../localization/formatDuration';
@@ -49,8 +50,8 @@ function FocusBar({ bar, radius, isEmphasized, showsValue }) {
     <G>
       <Path
         d={`M${x},${y + height} V${y + radius} ${arc},${-radius} h${width - 2 * radius} ${arc},${radius} V${y + height} Z`}
-        fill={colors.primary}
-        fillOpacity={isEmphasized ? 1 : 0.5}
+        fill={isEmphasized ? colors.primary : CHART_COLOR}
+        fillOpacity={isEmphasized ? 1 : 0.55}
       />
       {showsValue && (
         <Text

@@ -41,7 +41,7 @@ export function PeriodCard({ stats, today, onShowPeriodOf, onOpenDay }) {
           onPress={() => onShowPeriodOf(period.lastDay + 1)}
         />
       </View>
-      <View className="items-center justify-center">
+      <View className="mt-1.5 items-center">
         <FocusChart stats={stats} today={today} onOpenDay={onOpenDay} />
         {totalMin === 0 && (
           <AppText
