@@ -20,10 +20,12 @@ import { PhotoImage } from './PhotoImage';
 
 const NARROW_SCREEN_WIDTH = 360;
 const LAYOUTS = {
-  regular: { photoSize: { width: 80, height: 92 }, maxTagCount: 2 },
-  narrow: { photoSize: { width: 60, height: 92 }, maxTagCount: 1 },
+  regular: { photoSize: { width: 80, height: 92 }, maxTagTextLength: 20 },
+  narrow: { photoSize: { width: 60, height: 92 }, maxTagTextLength: 10 },
 };
 const PHOTO_GAP = 12;
+// About how many characters of tag text fit in a photo's width.
+const PHOTO_TEXT_LENGTH = 14;
 
 function describeEntry(entry, syncState, t) {
   return [
@@ -108,10 +110,10 @@ export const EntryCard = memo(function EntryCardContent({
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const { isFavorite, toggleFavorite } = useFavoriteToggle(entry);
-  const isSyncEnabled = useServiceValue(({ sync }) => sync.isEnabled?.());
+  const isSyncEnabled = useServiceValue(({ sync }) => sync.isEnabled());
   const syncState = isSyncEnabled ? entry.syncState : null;
   const isSelectable = isSelected !== undefined;
-  const { photoSize, maxTagCount } =
+  const { photoSize, maxTagTextLength } =
     width < NARROW_SCREEN_WIDTH ? LAYOUTS.narrow : LAYOUTS.regular;
   const pressHandlers = {
     onPress: () => onPress(entry),
@@ -152,7 +154,9 @@ export const EntryCard = memo(function EntryCardContent({
             />
             <EntryCardFooter
               tags={entry.tags}
-              maxTagCount={entry.photo ? maxTagCount : maxTagCount + 1}
+              maxTextLength={
+                maxTagTextLength + (entry.photo ? 0 : PHOTO_TEXT_LENGTH)
+              }
               syncState={syncState}
             />
           </View>

@@ -22,7 +22,9 @@ function DayMark({ summary: { photo, mood } }) {
     return (
       <>
         <PhotoImage photo={photo} className="absolute inset-0" />
-        <PhotoShade edge="top" />
+        <View className="absolute inset-x-0 top-0 h-7">
+          <PhotoShade edge="top" />
+        </View>
       </>
     );
   }
@@ -42,8 +44,7 @@ export function JournalDay({ day, summary, today, isSelected, onPress }) {
   const { t } = useTranslation();
   const isToday = day === today;
   const isFuture = day > today;
-  const emptyClass = isFuture ? '' : 'bg-background';
-  const filledClass = summary ? 'bg-surface-muted' : emptyClass;
+  const filledClass = summary ? 'bg-surface-muted' : 'bg-background';
 
   return (
     <Touchable

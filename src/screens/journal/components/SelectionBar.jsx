@@ -1,3 +1,4 @@
+import { faFolderPlus } from '@fortawesome/free-solid-svg-icons/faFolderPlus';
 import { faHeart } from '@fortawesome/free-solid-svg-icons/faHeart';
 import { faHeartCrack } from '@fortawesome/free-solid-svg-icons/faHeartCrack';
 import { faTag } from '@fortawesome/free-solid-svg-icons/faTag';
@@ -6,15 +7,18 @@ import { useNavigation } from '@react-navigation/native';
 import xor from 'lodash/xor';
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { BottomFade } from '../../../components/BottomFade';
 import { Button } from '../../../components/Button';
 import { FloatingBar } from '../../../components/FloatingBar';
 import { Icon } from '../../../components/Icon';
+import { CollectionPickerSheet } from '../../../components/journal/CollectionPickerSheet';
 import { TagPickerSheet } from '../../../components/journal/TagPickerSheet';
 import { Touchable } from '../../../components/Touchable';
 import { useBulkActions } from '../../../hooks/journal/useBulkActions';
 import { useBackHandler } from '../../../hooks/useBackHandler';
+import { useFloatingBarInset } from '../../../hooks/useBottomInset';
 
 function BarButton({ label, icon, color = 'text', disabled, onPress }) {
   return (
@@ -61,7 +65,7 @@ function BulkTagSheet({ entryCount, onSubmit, ...sheetProps }) {
 export function SelectionBar({ selection: { selectedIds, stopSelecting } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { bottom } = useSafeAreaInsets();
+  const paddingBottom = useFloatingBarInset();
   const actions = useBulkActions(selectedIds, stopSelecting);
   const [openSheetName, setOpenSheetName] = useState(null);
   const closeSheet = () => setOpenSheetName(null);
@@ -74,34 +78,44 @@ export function SelectionBar({ selection: { selectedIds, stopSelecting } }) {
   }, [navigation]);
 
   return (
-    <FloatingBar
-      role="toolbar"
-      aria-label={t('selection.actions')}
-      className="absolute inset-x-0"
-      style={{ bottom: Math.max(12, bottom - 10) }}
-    >
-      <BarButton
-        label={t(
-          actions.areAllFavorites
-            ? 'selection.unfavorite'
-            : 'selection.favorite',
-        )}
-        icon={actions.areAllFavorites ? faHeartCrack : faHeart}
-        disabled={disabled}
-        onPress={actions.toggleFavorites}
-      />
-      <BarButton
-        label={t('selection.tag')}
-        icon={faTag}
-        disabled={disabled}
-        onPress={() => setOpenSheetName('tag')}
-      />
-      <BarButton
-        label={t('common.delete')}
-        icon={faTrashCan}
-        color="danger"
-        disabled={disabled}
-        onPress={actions.deleteEntries}
+    <View className="absolute inset-x-0 bottom-0" style={{ paddingBottom }}>
+      <BottomFade />
+      <FloatingBar role="toolbar" aria-label={t('selection.actions')}>
+        <BarButton
+          label={t(
+            actions.areAllFavorites
+              ? 'selection.unfavorite'
+              : 'selection.favorite',
+          )}
+          icon={actions.areAllFavorites ? faHeartCrack : faHeart}
+          disabled={disabled}
+          onPress={actions.toggleFavorites}
+        />
+        <BarButton
+          label={t('selection.collection')}
+          icon={faFolderPlus}
+          disabled={disabled}
+          onPress={() => setOpenSheetName('collection')}
+        />
+        <BarButton
+          label={t('selection.tag')}
+          icon={faTag}
+          disabled={disabled}
+          onPress={() => setOpenSheetName('tag')}
+        />
+        <BarButton
+          label={t('common.delete')}
+          icon={faTrashCan}
+          color="danger"
+          disabled={disabled}
+          onPress={actions.deleteEntries}
+        />
+      </FloatingBar>
+      <CollectionPickerSheet
+        isVisible={openSheetName === 'collection'}
+        selection={actions.selection}
+        onAdded={stopSelecting}
+        onClose={closeSheet}
       />
       <BulkTagSheet
         isVisible={openSheetName === 'tag'}
@@ -109,6 +123,6 @@ export function SelectionBar({ selection: { selectedIds, stopSelecting } }) {
         onSubmit={actions.addTags}
         onClose={closeSheet}
       />
-    </FloatingBar>
+    </View>
   );
 }
