@@ -15,6 +15,7 @@ const UNTRANSPILED_PACKAGES = [
   'stringify-entities',
   'character-entities',
   'fractional-indexing',
+  'uuid',
   'react-error-boundary',
 ];
 
