@@ -1,0 +1,180 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import {
+  openJournal,
+  pressButton,
+  TEST_IMAGE,
+} from '../../../dev/testing/writing';
+
+const findHeading = name => screen.findByRole('heading', { name });
+const getButton = name => screen.getByRole('button', { name });
+
+async function importPhoto({ journal, platform }) {
+  platform.imagePicker.queuePhotos([TEST_IMAGE]);
+  const { photos } = await platform.imagePicker.takePhoto();
+  return (await journal.importPhoto({ ...photos[0], uri: photos[0].path })).id;
+}
+
+/** Opens an entry with the fields that `getFields(services)` resolves to. */
+async function openEntry(getFields) {
+  const services = await openJournal(async launchedServices =>
+    launchedServices.journal.saveEntry({
+      id: 'entry',
+      title: 'Tide',
+      ...(await getFields?.(launchedServices)),
+    }),
+  );
+  await pressButton(/^Tide/);
+  await findHeading('Tide');
+  return services;
+}
+
+/** Opens the second of three favourites that have other entries between them. */
+async function openMiddleFavorite() {
+  await openJournal(({ journal }) =>
+    journal.importEntries(
+      [1, 2, 3, 4, 5].map(day => ({
+        title: `Day ${day}`,
+        favorite: day % 2 === 1,
+        createdAt: `2026-03-0${day}T09:00Z`,
+      })),
+    ),
+  );
+  await userEvent.press(await screen.findByText('Favourites'));
+  await pressButton(/^Day 3/);
+  await findHeading('Day 3');
+}
+
+test('shows the date, mood and answered prompts only', async () => {
+  await openEntry(() => ({
+    mood: 5,
+    createdAt: '2025-11-03T00:00+01:00',
+    body: '<h3 data-prompt="">Asked?</h3><p>Answered</p><h3 data-prompt="">Skipped?</h3>',
+  }));
+
+  expect(screen.getByText('Monday 3 November 2025 · 0:00')).toBeVisible();
+  expect(screen.getByText('Great')).toBeVisible();
+  expect(screen.getByText('Asked?')).toBeVisible();
+  expect(screen.queryByText('Skipped?')).toBeNull();
+});
+
+test('highlights the search match in the text', async () => {
+  await openJournal(({ journal }) =>
+    journal.saveEntry({ title: 'Tide', body: '<p>Un café noir</p>' }),
+  );
+  await userEvent.paste(screen.getByLabelText('Search your journal'), 'cafe');
+  await screen.findByTestId('highlight');
+
+  await pressButton(/^Tide/);
+
+  expect(await screen.findByTestId('mark')).toHaveTextContent('café');
+});
+
+test('moves within the filtered results and stops at their end', async () => {
+  await openMiddleFavorite();
+
+  await pressButton('Next entry');
+
+  expect(await findHeading('Day 1')).toBeVisible();
+  expect(getButton('Next entry')).toBeDisabled();
+});
+
+test('still moves on after the open entry leaves the results', async () => {
+  await openMiddleFavorite();
+
+  await pressButton('Remove from favourites');
+  await pressButton('Previous entry');
+
+  expect(await findHeading('Day 5')).toBeVisible();
+});
+
+test('a tag filters the Journal', async () => {
+  await openEntry(async ({ journal }) => {
+    await journal.saveEntry({ title: 'Untagged' });
+    return { tagIds: [(await journal.createTag('Sea')).id] };
+  });
+
+  await pressButton('Show entries tagged Sea');
+
+  expect(await screen.findByRole('button', { name: /^Tide/ })).toBeVisible();
+  expect(screen.queryByRole('button', { name: /^Untagged/ })).toBeNull();
+});
+
+test('pages through photos full screen, and Back closes the viewer', async () => {
+  const { platform } = await openEntry(async services => ({
+    photoIds: [await importPhoto(services), await importPhoto(services)],
+  }));
+
+  await pressButton('Open photo 1 of 2');
+  await pressButton('Next photo');
+  expect(screen.getByText('2 of 2')).toBeVisible();
+  await act(async () => platform.system.pressBack());
+
+  expect(await findHeading('Tide')).toBeVisible();
+});
+
+test('offers to restore an entry deleted while it is open', async () => {
+  const { journal } = await openEntry();
+
+  await act(() => journal.deleteEntries({ entryIds: ['entry'] }));
+  await pressButton('Restore entry');
+
+  expect(await findHeading('Tide')).toBeVisible();
+});
+
+test('explains an entry erased while it is open', async () => {
+  const { journal } = await openEntry();
+
+  await act(async () => {
+    await journal.deleteEntries({ entryIds: ['entry'] });
+    await journal.eraseEntries(['entry']);
+  });
+
+  expect(await findHeading('This entry isn’t here')).toBeVisible();
+});
+
+describe('with sync on', () => {
+  const CONFLICT = {
+    id: 'conflict',
+    title: 'Tide, on the tablet',
+    body: '<p>Other words</p>',
+    photos: [],
+    updatedAt: 0,
+  };
+
+  const openConflictedEntry = () =>
+    openEntry(({ sync }) => {
+      Object.assign(sync, {
+        isEnabled: () => true,
+        listConflicts: async () => [CONFLICT],
+        restoreConflict: jest.fn(),
+        dismissConflict: jest.fn(),
+      });
+    });
+
+  test('marks an entry that is not uploaded yet', async () => {
+    await openConflictedEntry();
+
+    expect(screen.getByText('Waiting to sync')).toBeVisible();
+  });
+
+  test('shows and restores the other version', async () => {
+    const { sync } = await openConflictedEntry();
+
+    await pressButton('Show the other version');
+    expect(screen.getByText('Other words')).toBeVisible();
+    await pressButton('Restore this version');
+
+    expect(sync.restoreConflict).toHaveBeenCalledWith('conflict');
+  });
+
+  test('discards the other version only after confirmation', async () => {
+    const { sync } = await openConflictedEntry();
+
+    await pressButton('Show the other version');
+    await pressButton('Discard this version');
+    expect(sync.dismissConflict).not.toHaveBeenCalled();
+    await pressButton('Discard');
+
+    expect(sync.dismissConflict).toHaveBeenCalledWith('conflict');
+  });
+});
