@@ -33,6 +33,34 @@ test('swipes to the next entry and returns by button', async ({
   await expect(getHeading(page, 'Harbour at dawn')).toBeVisible();
 });
 
+test('follows a collection’s order, also after leaving it', async ({
+  openApp,
+  page,
+}) => {
+  const app = await openApp();
+  await app.run(async ({ services: { journal, favorites } }) => {
+    const collection = await favorites.createCollection('Shore');
+    for (const title of ['First', 'Second', 'Outside', 'Third']) {
+      const { id } = await journal.saveEntry({ title });
+      if (title !== 'Outside') {
+        await favorites.addToCollection(collection.id, { entryIds: [id] });
+      }
+    }
+  });
+  await app.openTab('Journal');
+  await getButton(page, 'Open favourites').click();
+  await page.getByRole('button', { name: /^Shore/ }).click();
+  await getEntryCard(page, 'First').click();
+
+  await getButton(page, 'Next entry').click();
+  await expect(getHeading(page, 'Second')).toBeVisible();
+  await getButton(page, 'Remove from favourites').click();
+  await expect(getButton(page, 'Open collection Shore')).toBeHidden();
+  await getButton(page, 'Next entry').click();
+
+  await expect(getHeading(page, 'Third')).toBeVisible();
+});
+
 test('opens a long entry at its highlighted match', async ({
   openApp,
   page,

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../../context/ServicesContext';
+import { useBrowsingOptions } from '../journal/useJournalQuery';
 
 const NO_ADJACENT_IDS = { previousId: null, nextId: null };
 
@@ -13,6 +14,7 @@ export function useAdjacentEntryIds({ entryId, filter, collectionId }) {
   const { data } = useQuery({
     queryKey: ['journal', 'adjacentEntryIds', entryId, fullFilter],
     queryFn: () => journal.getAdjacentEntryIds(entryId, fullFilter),
+    ...useBrowsingOptions(),
   });
   return data ?? NO_ADJACENT_IDS;
 }

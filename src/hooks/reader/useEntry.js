@@ -1,5 +1,6 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../../context/ServicesContext';
+import { useBrowsingOptions } from '../journal/useJournalQuery';
 
 /** The entry, also while it is in Recently deleted; null when there is none. */
 export function useEntry(entryId) {
@@ -8,6 +9,6 @@ export function useEntry(entryId) {
   return useQuery({
     queryKey: ['journal', 'readerEntry', entryId],
     queryFn: () => journal.getEntry(entryId, { includeDeleted: true }),
-    placeholderData: keepPreviousData,
+    ...useBrowsingOptions(),
   });
 }

@@ -1,18 +1,9 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import {
-  openJournal,
-  pressButton,
-  TEST_IMAGE,
-} from '../../../dev/testing/writing';
+import { importTestPhoto } from '../../../dev/testing/journalFixtures';
+import { openJournal, pressButton } from '../../../dev/testing/writing';
 
 const findHeading = name => screen.findByRole('heading', { name });
 const getButton = name => screen.getByRole('button', { name });
-
-async function importPhoto({ journal, platform }) {
-  platform.imagePicker.queuePhotos([TEST_IMAGE]);
-  const { photos } = await platform.imagePicker.takePhoto();
-  return (await journal.importPhoto({ ...photos[0], uri: photos[0].path })).id;
-}
 
 /** Opens an entry with the fields that `getFields(services)` resolves to. */
 async function openEntry(getFields) {
@@ -101,7 +92,10 @@ test('a tag filters the Journal', async () => {
 
 test('pages through photos full screen, and Back closes the viewer', async () => {
   const { platform } = await openEntry(async services => ({
-    photoIds: [await importPhoto(services), await importPhoto(services)],
+    photoIds: [
+      (await importTestPhoto(services)).id,
+      (await importTestPhoto(services)).id,
+    ],
   }));
 
   await pressButton('Open photo 1 of 2');
@@ -110,6 +104,21 @@ test('pages through photos full screen, and Back closes the viewer', async () =>
   await act(async () => platform.system.pressBack());
 
   expect(await findHeading('Tide')).toBeVisible();
+});
+
+test('adding to a collection shows it and sets the heart', async () => {
+  await openEntry(async ({ favorites }) => {
+    await favorites.createCollection('By the sea');
+  });
+
+  await pressButton('Add to collection');
+  await userEvent.press(await screen.findByRole('checkbox'));
+  await pressButton('Close');
+
+  expect(
+    await screen.findByLabelText('Open collection By the sea'),
+  ).toBeVisible();
+  expect(getButton('Remove from favourites')).toBeVisible();
 });
 
 test('offers to restore an entry deleted while it is open', async () => {

@@ -17,7 +17,7 @@ import {
   getLocalDay,
 } from '../../../domain/journal/entryDate';
 import { useFavoriteToggle } from '../../../hooks/journal/useFavoriteToggle';
-import { useEntry } from '../../../hooks/reader/useEntry';
+import { useJournalQuery } from '../../../hooks/journal/useJournalQuery';
 
 function getSaveStatus({ error, fieldErrors, hasUnsavedFields, isStored }) {
   if (error || fieldErrors.title || fieldErrors.sections) {
@@ -36,7 +36,7 @@ function StoredHeartButton({ entry }) {
 
 /** A stored entry's heart also affects its collections, so it offers Undo. */
 function DraftHeartButton({ draft, isFavorite }) {
-  const { data: entry } = useEntry(draft.id);
+  const { data: entry } = useJournalQuery('getEntry', draft.id);
 
   return entry ? (
     <StoredHeartButton entry={entry} />

@@ -13,7 +13,7 @@ import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Touchable } from '../../../components/Touchable';
 import { useIsKeyboardVisible } from '../../../hooks/editor/useIsKeyboardVisible';
-import { useBottomInset } from '../../../hooks/useBottomInset';
+import { useFloatingBarInset } from '../../../hooks/useBottomInset';
 
 const KEYBOARD_GAP = 8;
 
@@ -29,7 +29,7 @@ const FORMATS = [
 
 export function EditorToolbar({ formats, onCommand, onAddPhoto, onDone }) {
   const { t } = useTranslation();
-  const bottomInset = useBottomInset();
+  const bottomInset = useFloatingBarInset();
   const marginBottom = useIsKeyboardVisible() ? KEYBOARD_GAP : bottomInset;
 
   return (

@@ -42,10 +42,10 @@ export function TemplateCard({ templateId, isLocked, onPress }) {
   return (
     <Card
       aria-label={labelParts.filter(Boolean).join(', ')}
-      className="min-h-[124px] grow basis-2/5 p-4"
+      className="grow basis-2/5 p-3.5"
       onPress={onPress}
     >
-      <View className="mb-4 flex-row flex-wrap items-start justify-between">
+      <View className="mb-2.5 flex-row flex-wrap items-start justify-between">
         <View
           className="h-10 w-10 items-center justify-center rounded-thumbnail"
           style={{ backgroundColor: color + TILE_ALPHA_HEX }}

@@ -11,6 +11,15 @@ export function TitleInput({ value, error, onChangeText, onSubmit }) {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
 
+  // Some keyboards insert a line break instead of sending the submit action.
+  function changeText(text) {
+    if (text === `${value}\n`) {
+      onSubmit();
+    } else {
+      onChangeText(text.replace(/\n/g, ' '));
+    }
+  }
+
   return (
     <View>
       <View className="min-h-11">
@@ -37,7 +46,7 @@ export function TitleInput({ value, error, onChangeText, onSubmit }) {
           submitBehavior="submit"
           className="absolute inset-0 px-0 py-1 font-bold text-display text-text"
           value={value}
-          onChangeText={text => onChangeText(text.replace(/\n/g, ' '))}
+          onChangeText={changeText}
           onSubmitEditing={onSubmit}
         />
       </View>

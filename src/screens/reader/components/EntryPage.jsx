@@ -4,6 +4,9 @@ import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BottomFade } from '../../../components/BottomFade';
+import { CollectionPickerSheet } from '../../../components/journal/CollectionPickerSheet';
+import { FavoriteNoteSheet } from '../../../components/journal/FavoriteNoteSheet';
 import { ActionSheet } from '../../../components/overlays/ActionSheet';
 import { useDeleteEntry } from '../../../hooks/editor/useDeleteEntry';
 import { EntryScrollView } from './EntryScrollView';
@@ -34,11 +37,17 @@ export function EntryPage({ entry, query, paging }) {
         onPressMore={() => setSheetName('menu')}
         onEditNote={() => setSheetName('note')}
       />
+      <BottomFade />
       <ReaderToolbar
         entry={entry}
         paging={paging}
         onAddToCollection={() => setSheetName('collections')}
       />
+      <CollectionPickerSheet
+        {...getSheetProps('collections')}
+        selection={{ entryIds: [entry.id] }}
+      />
+      <FavoriteNoteSheet {...getSheetProps('note')} entry={entry} />
       <ActionSheet
         {...getSheetProps('menu')}
         title={t('editor.menu')}

@@ -10,12 +10,12 @@ import { FloatingBar } from '../../../components/FloatingBar';
 import { IconButton } from '../../../components/IconButton';
 import { HeartButton } from '../../../components/journal/HeartButton';
 import { useFavoriteToggle } from '../../../hooks/journal/useFavoriteToggle';
-import { useBottomInset } from '../../../hooks/useBottomInset';
+import { useFloatingBarInset } from '../../../hooks/useBottomInset';
 
 export function ReaderToolbar({ entry, paging, onAddToCollection }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const bottomInset = useBottomInset();
+  const bottomInset = useFloatingBarInset();
   const { isFavorite, toggleFavorite } = useFavoriteToggle(entry);
   const { previousId, nextId, onOpen } = paging;
 
