@@ -33,7 +33,8 @@ module.exports = defineConfig({
     screenshot: 'only-on-failure',
     // Looping animations would keep the processor busy; a test can opt out.
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium() },
+    // Emulating a GPU is slower than drawing without one.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
   projects: [{ name: 'e2e', testMatch: '*.spec.js' }, ...screenshotProjects],
 });

@@ -20,6 +20,7 @@ function collectErrors(page, errors) {
 
 async function listAccessibilityFaults(page) {
   const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
     // Keyboard focus behind a sheet exists only in a browser.
     .options({
       resultTypes: ['violations'],
