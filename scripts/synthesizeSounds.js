@@ -67,14 +67,14 @@ function createRainLayers() {
   return [
     createNoiseLayer('pink', [
       createBand(250, 5000),
-      createEnvelope(`0.16+0.02*${createSine(19)}+0.015*${createSine(31)}`),
+      createEnvelope(`0.11+0.015*${createSine(19)}+0.01*${createSine(31)}`),
     ]),
     ...[
-      [4200, 110, 1.2, 0.25],
-      [2300, 22, 3, 1.1],
-      [1500, 2.5, 16, 7],
-      [1050, 1.1, 20, 11],
-      [720, 0.5, 18, 13],
+      [4200, 110, 1.2, 0.3],
+      [2300, 22, 3, 1.3],
+      [1500, 2.5, 16, 11],
+      [1050, 1.1, 20, 18],
+      [720, 0.5, 18, 20],
     ].map(createDroplets),
   ];
 }
@@ -183,17 +183,26 @@ function measureLufs(filePath) {
   return Number(log.match(/Integrated loudness:\s+I:\s+(\S+)/)[1]);
 }
 
+function encodeAac(inputPath, outputPath, gainDb) {
+  runFfmpeg([
+    ...['-i', inputPath, '-af', `volume=${gainDb}dB`],
+    // Noise substitution would smear the droplets.
+    ...['-c:a', 'aac', '-aac_pns', '0', '-b:a', BIT_RATE],
+    ...['-movflags', '+faststart', outputPath],
+  ]);
+}
+
 function synthesizeSound(name, layers) {
   const mixPath = path.join(os.tmpdir(), `${name}-${process.pid}.wav`);
   const graph = buildFilterGraph(layers);
   runFfmpeg(['-filter_complex', graph, '-c:a', 'pcm_f32le', mixPath]);
 
-  const gainDb = TARGET_LUFS - measureLufs(mixPath);
   const outputPath = path.join(OUTPUT_DIRECTORY, `${name}.m4a`);
-  runFfmpeg([
-    ...['-i', mixPath, '-af', `volume=${gainDb}dB`],
-    ...['-c:a', 'aac', '-b:a', BIT_RATE, '-movflags', '+faststart', outputPath],
-  ]);
+  const gainDb = TARGET_LUFS - measureLufs(mixPath);
+  encodeAac(mixPath, outputPath, gainDb);
+  // Encoding shifts the loudness by up to 1 LU; a second pass corrects it.
+  const correctionDb = TARGET_LUFS - measureLufs(outputPath);
+  encodeAac(mixPath, outputPath, gainDb + correctionDb);
   fs.rmSync(mixPath);
   console.log(`${name}: ${measureLufs(outputPath)} LUFS`);
 }
