@@ -14,7 +14,8 @@ import {
   uploadFiles,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
-import { v4 as createUuid } from 'uuid';
+
+let downloadCount = 0;
 
 /** `unlink` rejects a missing path. */
 async function remove(path) {
@@ -45,7 +46,8 @@ async function upload({ path, url, headers }) {
 
 /** Writes `path` only after a complete, successful response. */
 async function download({ url, path, headers }) {
-  const temporaryPath = `${CachesDirectoryPath}/download-${createUuid()}`;
+  downloadCount += 1;
+  const temporaryPath = `${CachesDirectoryPath}/download-${downloadCount}`;
   try {
     const { statusCode } = await downloadFile({
       fromUrl: url,
