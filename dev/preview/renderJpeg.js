@@ -6,6 +6,8 @@ export async function renderJpeg(element, { width, height }) {
     canvasWidth: width,
     canvasHeight: height,
     pixelRatio: 1,
+    // Shapes are styled by their attributes; copying their CSS takes seconds.
+    stylePropertiesForNode: node => (node.ownerSVGElement ? [] : undefined),
   });
   const blob = await new Promise(resolve =>
     canvas.toBlob(resolve, 'image/jpeg', 0.92),

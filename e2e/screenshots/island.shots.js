@@ -157,3 +157,28 @@ test('postcards', async ({ openApp, capture, page }, { project }) => {
   await getButton(page, 'Delete postcard').click();
   await capture('postcard-delete');
 });
+
+test('rewards', async ({ openApp, capture, page }) => {
+  const app = await openApp({ now: NOW });
+  async function completeSession() {
+    await app.openTab('Focus');
+    await getButton(page, 'Start').click();
+    await expect(getButton(page, 'Pause')).toBeVisible();
+    await app.advanceClock(25 * 60_000);
+    await expect(getButton(page, 'Plant')).toBeVisible();
+  }
+
+  await completeSession();
+  await capture('rewards-no-plants');
+  await getButton(page, 'Done').click();
+  await addFocus(app, 25);
+
+  await plantSeeds(app, { 0: 'hibiscus' });
+  await addFocus(app, 180);
+  await plantSeeds(app, { 1: 'sunflower' });
+  await addFocus(app, 100);
+  await plantSeeds(app, { 2: 'agave', 3: 'lemon-tree' });
+  await addFocus(app, 10);
+  await completeSession();
+  await capture('rewards-collected');
+});

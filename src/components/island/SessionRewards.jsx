@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { getMinToNextStage, isFullyGrown } from '../../domain/island/growth';
 import { useGarden, useSessionRewards } from '../../hooks/island/useGarden';
 import { formatDuration } from '../../localization/formatDuration';
@@ -14,6 +14,8 @@ import { PlantSeedSheet } from './PlantSeedSheet';
 import { PlantSprite } from './PlantSprite';
 import { RewardHero } from './RewardHero';
 import { SeedCard } from './SeedCard';
+
+const MIN_DISPLAY_TITLE_WIDTH = 375;
 
 function describeOutcome(t, plant) {
   if (!plant) {
@@ -110,6 +112,7 @@ function SeedProgress({ earnedSeedCount }) {
 /** What a completed session did for the garden, around the heading `title`. */
 export function SessionRewards({ sessionId, title }) {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const { data: rewards } = useSessionRewards(sessionId);
   const otherPlants =
     rewards?.grownPlants.filter(
@@ -120,7 +123,11 @@ export function SessionRewards({ sessionId, title }) {
     <View className="gap-3">
       <RewardHero plant={rewards?.featuredPlant} />
       <View className="mb-3 mt-2 items-center gap-1.5">
-        <AppText role="heading" variant="display" className="text-center">
+        <AppText
+          role="heading"
+          variant={width < MIN_DISPLAY_TITLE_WIDTH ? 'title' : 'display'}
+          className="text-center"
+        >
           {title}
         </AppText>
         {rewards && (
@@ -129,6 +136,7 @@ export function SessionRewards({ sessionId, title }) {
           </AppText>
         )}
       </View>
+      {rewards && <SeedProgress earnedSeedCount={rewards.earnedSeedCount} />}
       {otherPlants.length > 0 && (
         <Card className="px-2 py-4">
           <SectionHeader
@@ -145,7 +153,6 @@ export function SessionRewards({ sessionId, title }) {
           </View>
         </Card>
       )}
-      {rewards && <SeedProgress earnedSeedCount={rewards.earnedSeedCount} />}
     </View>
   );
 }

@@ -11,7 +11,7 @@ export const isCaptionValid = text => [...text].length <= MAX_CAPTION_LENGTH;
 
 const MAX_CAPTION_FONT_SIZE = 17;
 // The caption box's usable area divided by one letter's area at font size 1.
-const CAPTION_CAPACITY = 17_000;
+const CAPTION_CAPACITY = 20_000;
 
 function getRelativeWidth(character) {
   // From the arrows block on, characters are symbols, CJK or emoji.

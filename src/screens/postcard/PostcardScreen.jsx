@@ -14,7 +14,11 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { TextField } from '../../components/TextField';
 import { MAX_CAPTION_LENGTH } from '../../constants/island';
 import { useConfirm } from '../../context/FeedbackContext';
-import { isCaptionValid, normalizeCaption } from '../../domain/island/postcard';
+import {
+  isCaptionValid,
+  normalizeCaption,
+  POSTCARD_ASPECT_RATIO,
+} from '../../domain/island/postcard';
 import { useCurrentHour } from '../../hooks/island/useCurrentHour';
 import { useGarden } from '../../hooks/island/useGarden';
 import { useIsland } from '../../hooks/island/useIsland';
@@ -24,7 +28,8 @@ import { DeliveryActions } from './components/DeliveryActions';
 import { PostcardPreview } from './components/PostcardPreview';
 
 const SCREEN_PADDING = 20;
-const MAX_WIDTH_PER_SCREEN_HEIGHT = 0.42;
+// The header, the fields and the buttons, which stay visible on a short screen.
+const CONTROLS_HEIGHT = 316;
 
 /** With the `returnTo` parameter, it hands that route a `postcardId`. */
 export function PostcardScreen({ navigation, route }) {
@@ -98,7 +103,7 @@ export function PostcardScreen({ navigation, route }) {
           ref={viewRef}
           width={Math.min(
             width - 2 * SCREEN_PADDING,
-            height * MAX_WIDTH_PER_SCREEN_HEIGHT,
+            (height - CONTROLS_HEIGHT) * POSTCARD_ASPECT_RATIO,
           )}
           {...design}
         />
