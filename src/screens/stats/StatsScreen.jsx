@@ -69,7 +69,7 @@ export function StatsScreen({ navigation }) {
               onShowPeriodOf={showPeriodOf}
               onOpenDay={openDay}
             />
-            <View className="flex-row flex-wrap gap-3">
+            <View className="flex-row gap-3">
               <StatTile
                 icon={faHourglassHalf}
                 tone="info"

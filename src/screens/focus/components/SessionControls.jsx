@@ -9,6 +9,15 @@ import { useStopSession } from '../../../hooks/focus/useStopSession';
 import { KeepTimeSheet } from './KeepTimeSheet';
 import { usePauseControl } from './usePauseControl';
 
+/** A second scrim keeps white text readable over the island's pale sand. */
+function DarkButton({ className = '', ...buttonProps }) {
+  return (
+    <View className={`rounded-pill bg-scrim/50 ${className}`}>
+      <Button variant="scrim" {...buttonProps} />
+    </View>
+  );
+}
+
 export function SessionControls({ session }) {
   const { t } = useTranslation();
   const [isReviewPostponed, setIsReviewPostponed] = useState(false);
@@ -21,20 +30,18 @@ export function SessionControls({ session }) {
   return (
     <>
       {session.phase.type !== 'work' && (
-        <Button
+        <DarkButton
           label={t('focus.skipBreak')}
           icon={faForwardStep}
-          variant="scrim"
           size="medium"
           className="self-center"
           onPress={() => skipBreak.mutate()}
         />
       )}
       <View className="flex-row gap-3">
-        <Button
+        <DarkButton
           label={t('focus.stop')}
           icon={faStop}
-          variant="scrim"
           onPress={stopSession}
         />
         <Button {...pauseControl} variant="white" className="flex-1" />

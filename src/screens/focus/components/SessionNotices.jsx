@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { PermissionBanner } from '../../../components/PermissionBanner';
 import { PERMISSION_BANNER_DISMISSED_SETTING } from '../../../constants/focus';
+import { useServices } from '../../../context/ServicesContext';
 import { useAreNotificationsDenied } from '../../../hooks/focus/useActiveSession';
 import { useSetting } from '../../../hooks/useSetting';
 import { getErrorMessage } from '../../../localization/getErrorMessage';
@@ -9,6 +10,7 @@ import { getErrorMessage } from '../../../localization/getErrorMessage';
 /** A failed save, or the missing lock-screen control. */
 export function SessionNotices({ session, isDismissible = false }) {
   const { t } = useTranslation();
+  const { focus } = useServices();
   const areNotificationsDenied = useAreNotificationsDenied();
   const [wasDismissed, setWasDismissed] = useSetting(
     PERMISSION_BANNER_DISMISSED_SETTING,
@@ -16,7 +18,14 @@ export function SessionNotices({ session, isDismissible = false }) {
 
   if (session.saveError) {
     const reason = getErrorMessage(session.saveError);
-    return <Banner tone="danger" message={t('focus.saveFailed', { reason })} />;
+    return (
+      <Banner
+        tone="danger"
+        message={t('focus.saveFailed', { reason })}
+        actionLabel={t('common.retry')}
+        onAction={focus.refresh}
+      />
+    );
   }
   if (!areNotificationsDenied || (isDismissible && wasDismissed)) {
     return null;

@@ -3,7 +3,10 @@ export const getSessionTitle = (t, { label, mode }) =>
   label ?? t(`focus.modes.${mode}`);
 
 /** What the session is doing now, such as 'Round 2 of 4' or 'Paused'. */
-export function getSessionStatus(t, { state, phase, rounds }) {
+export function getSessionStatus(t, { state, phase, rounds, saveError }) {
+  if (saveError) {
+    return t('focus.finished');
+  }
   if (state === 'paused') {
     return t('focus.paused');
   }

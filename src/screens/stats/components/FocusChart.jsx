@@ -7,10 +7,10 @@ import { FONTS } from '../../../constants/theme';
 import { useTheme } from '../../../context/ThemeContext';
 import { formatDuration } from '../../../localization/formatDuration';
 import { formatDay } from './formatPeriod';
+import { useIsNarrow } from './useIsNarrow';
 
 const CHART_HEIGHT = 200;
 const WIDTH_AROUND_CHART = 44;
-const MIN_WIDTH_FOR_WEEKDAY_NAMES = 320;
 
 // The library ticks at multiples of 1, 2 and 5, so bars are plotted in units
 // of a grid step that reads well as a duration.
@@ -27,15 +27,12 @@ function getGrid(bars) {
 
 const formatHour = hour => `${String(hour).padStart(2, '0')}:00`;
 
-function getAxisLabel({ unit, bar, index, width }) {
+function getAxisLabel({ unit, bar, index, isNarrow }) {
   switch (unit) {
     case 'day':
       return index % 6 === 0 ? formatHour(bar.hour) : '';
     case 'week':
-      return formatDay(
-        bar.day,
-        width < MIN_WIDTH_FOR_WEEKDAY_NAMES ? 'EEEEEE' : 'EEE',
-      );
+      return formatDay(bar.day, isNarrow ? 'EEEEEE' : 'EEE');
     default:
       return index % 7 === 0 ? formatDay(bar.day, 'd') : '';
   }
@@ -74,6 +71,7 @@ export function FocusChart({ stats, today, onOpenDay }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const width = useWindowDimensions().width - WIDTH_AROUND_CHART;
+  const isNarrow = useIsNarrow();
   const { bars } = stats;
   const { unit } = stats.period;
   const { stepMin, stepCount } = getGrid(bars);
@@ -107,7 +105,7 @@ export function FocusChart({ stats, today, onOpenDay }) {
       barWidthRatio={0.78}
       labelStrategy="show"
       formatXLabel={index =>
-        getAxisLabel({ unit, bar: bars[index], index, width })
+        getAxisLabel({ unit, bar: bars[index], index, isNarrow })
       }
       formatYLabel={steps =>
         steps === 0 ? '0' : formatDuration(Math.round(steps * stepMin))

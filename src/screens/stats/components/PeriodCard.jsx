@@ -8,9 +8,11 @@ import { IconButton } from '../../../components/IconButton';
 import { formatDuration } from '../../../localization/formatDuration';
 import { FocusChart } from './FocusChart';
 import { formatPeriod } from './formatPeriod';
+import { useIsNarrow } from './useIsNarrow';
 
 export function PeriodCard({ stats, today, onShowPeriodOf, onOpenDay }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { period, totalMin, firstFocusDay } = stats;
 
   return (
@@ -20,7 +22,11 @@ export function PeriodCard({ stats, today, onShowPeriodOf, onOpenDay }) {
           <AppText variant="label" color="textMuted">
             {formatPeriod(t, period, today)}
           </AppText>
-          <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+          <AppText
+            role="heading"
+            variant={isNarrow ? 'title' : 'display'}
+            maxFontSizeMultiplier={1.4}
+          >
             {formatDuration(totalMin)}
           </AppText>
         </View>

@@ -2,11 +2,14 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
+import { useIsNarrow } from './useIsNarrow';
 
 export function StatTile({ icon, tone, value, caption }) {
+  const isNarrow = useIsNarrow();
+
   return (
-    <Card accessible className="grow flex-row items-center gap-2.5 p-3.5">
-      <IconTile icon={icon} tone={tone} size={40} />
+    <Card accessible className="flex-1 flex-row items-center gap-2.5 p-3.5">
+      {!isNarrow && <IconTile icon={icon} tone={tone} size={40} />}
       <View className="shrink">
         <AppText variant="title">{value}</AppText>
         <AppText variant="caption" color="textMuted">

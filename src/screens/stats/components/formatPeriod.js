@@ -19,5 +19,5 @@ export function formatPeriod(t, { unit, firstDay, lastDay }, today) {
   if (firstDay === today || firstDay === today - 1) {
     return t(firstDay === today ? 'stats.today' : 'stats.yesterday');
   }
-  return formatDay(firstDay, `EEE d MMMM${yearPattern}`);
+  return formatDay(firstDay, isThisYear ? 'EEE d MMMM' : 'EEE d MMM y');
 }
