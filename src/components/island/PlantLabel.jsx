@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useScreenSize } from '../../hooks/island/useScreenSize';
 import { AppText } from '../AppText';
 
-const NARROW_SCREEN_WIDTH = 360;
 const COMPACT_TEXT = { fontSize: 11, lineHeight: 14, letterSpacing: -0.2 };
 
 /**
@@ -11,7 +10,7 @@ const COMPACT_TEXT = { fontSize: 11, lineHeight: 14, letterSpacing: -0.2 };
  */
 export function PlantLabel({ speciesId, stage }) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const { isNarrow } = useScreenSize();
   const textProps = {
     variant: 'caption',
     numberOfLines: 1,
@@ -20,10 +19,7 @@ export function PlantLabel({ speciesId, stage }) {
 
   return (
     <>
-      <AppText
-        {...textProps}
-        style={width < NARROW_SCREEN_WIDTH ? COMPACT_TEXT : undefined}
-      >
+      <AppText {...textProps} style={isNarrow ? COMPACT_TEXT : undefined}>
         {t([`species.${speciesId}.shortName`, `species.${speciesId}.name`])}
       </AppText>
       {stage !== undefined && (

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { getMinToNextStage, isFullyGrown } from '../../domain/island/growth';
 import { useGarden, useSessionRewards } from '../../hooks/island/useGarden';
+import { useScreenSize } from '../../hooks/island/useScreenSize';
 import { formatDuration } from '../../localization/formatDuration';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -14,8 +15,6 @@ import { PlantSeedSheet } from './PlantSeedSheet';
 import { PlantSprite } from './PlantSprite';
 import { RewardHero } from './RewardHero';
 import { SeedCard } from './SeedCard';
-
-const MIN_DISPLAY_TITLE_WIDTH = 375;
 
 function describeOutcome(t, plant) {
   if (!plant) {
@@ -112,7 +111,7 @@ function SeedProgress({ earnedSeedCount }) {
 /** What a completed session did for the garden, around the heading `title`. */
 export function SessionRewards({ sessionId, title }) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const { isNarrow } = useScreenSize();
   const { data: rewards } = useSessionRewards(sessionId);
   const otherPlants =
     rewards?.grownPlants.filter(
@@ -125,7 +124,7 @@ export function SessionRewards({ sessionId, title }) {
       <View className="mb-3 mt-2 items-center gap-1.5">
         <AppText
           role="heading"
-          variant={width < MIN_DISPLAY_TITLE_WIDTH ? 'title' : 'display'}
+          variant={isNarrow ? 'title' : 'display'}
           className="text-center"
         >
           {title}

@@ -1,5 +1,5 @@
 import { faUpDownLeftRight } from '@fortawesome/free-solid-svg-icons/faUpDownLeftRight';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ErrorState } from '../../components/ErrorState';
@@ -18,6 +18,13 @@ export function GardenScreen({ navigation }) {
   const [isArranging, setIsArranging] = useState(false);
 
   useBackHandler(isArranging, () => setIsArranging(false));
+
+  // On a small phone the tab bar would cover the last row of slots.
+  useEffect(() => {
+    navigation.setOptions({
+      tabBarStyle: { display: isArranging ? 'none' : 'flex' },
+    });
+  }, [isArranging, navigation]);
 
   return (
     <Screen>

@@ -4,18 +4,22 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IslandScene } from '../../components/island/IslandScene';
 import { PlantSeedSheet } from '../../components/island/PlantSeedSheet';
 import { useGarden } from '../../hooks/island/useGarden';
+import { useScreenSize } from '../../hooks/island/useScreenSize';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { PlantSheet } from '../garden/components/PlantSheet';
 import { IslandActions } from './components/IslandActions';
 import { IslandGreeting } from './components/IslandGreeting';
 import { FIRST_PLANT_SLOT, PlantTargets } from './components/PlantTargets';
+import { SkyScrim } from './components/SkyScrim';
 import { TodayCard } from './components/TodayCard';
 
 const SCENE_OFFSET_Y = -36;
+const GREETING_CLEARANCE = 104;
 const RAISED_TAB_CLEARANCE = 32;
 
 export function IslandScreen() {
   const { top } = useSafeAreaInsets();
+  const { isShort } = useScreenSize();
   const bottomInset = useBottomInset();
   const { data: garden } = useGarden();
   const [openPlantId, setOpenPlantId] = useState(null);
@@ -24,6 +28,7 @@ export function IslandScreen() {
   return (
     <View className="flex-1">
       <IslandScene offsetY={SCENE_OFFSET_Y} />
+      {isShort && <SkyScrim height={top + GREETING_CLEARANCE} />}
       {garden && (
         <PlantTargets
           plants={garden.plants}
@@ -44,10 +49,10 @@ export function IslandScreen() {
           pointerEvents="box-none"
           className="flex-row items-start gap-2 px-5"
         >
-          <IslandGreeting plants={garden?.plants} />
+          <IslandGreeting isCompact={isShort} plants={garden?.plants} />
           <IslandActions />
         </View>
-        <TodayCard minToNextSeed={garden?.minToNextSeed} />
+        <TodayCard isCompact={isShort} minToNextSeed={garden?.minToNextSeed} />
       </View>
       <PlantSheet plantId={openPlantId} onClose={() => setOpenPlantId(null)} />
       <PlantSeedSheet

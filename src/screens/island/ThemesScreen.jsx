@@ -14,10 +14,12 @@ import { ISLAND_THEMES } from '../../constants/island';
 import { useGarden } from '../../hooks/island/useGarden';
 import { useIsland } from '../../hooks/island/useIsland';
 import { useIslandTheme } from '../../hooks/island/useIslandTheme';
+import { useScreenSize } from '../../hooks/island/useScreenSize';
 import { useIsPro } from '../../hooks/useIsPro';
 
 function ThemeCard({ theme, plants, isSelected, onPress }) {
   const { t } = useTranslation();
+  const { isNarrow } = useScreenSize();
 
   return (
     <View
@@ -37,7 +39,11 @@ function ThemeCard({ theme, plants, isSelected, onPress }) {
         <View className="min-h-12 flex-row flex-wrap content-center items-center justify-between gap-1 px-3 py-2">
           <AppText weight="semibold">{t(`islandThemes.${theme.id}`)}</AppText>
           {isSelected && <SelectionMark isSelected />}
-          {!isSelected && theme.isPro && <ProBadge />}
+          {!isSelected && theme.isPro && (
+            <View className={isNarrow ? 'absolute -top-8 right-2' : ''}>
+              <ProBadge />
+            </View>
+          )}
         </View>
       </Card>
     </View>

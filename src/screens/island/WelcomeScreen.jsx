@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppIcon from '../../../assets/art/brand/app-icon.svg';
 import { AppText } from '../../components/AppText';
@@ -8,19 +8,18 @@ import { IslandScene } from '../../components/island/IslandScene';
 import { SHOWCASE_PLANTS } from '../../constants/garden';
 import { WELCOME_SEEN_SETTING } from '../../constants/onboarding';
 import { useIslandTheme } from '../../hooks/island/useIslandTheme';
+import { useScreenSize } from '../../hooks/island/useScreenSize';
 import { useSetting } from '../../hooks/useSetting';
 import { ScenePanel } from './components/ScenePanel';
 
 const SCENE_OFFSET_Y = -76;
-const SHORT_SCREEN_HEIGHT = 700;
 
 export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { isShort } = useScreenSize();
   const { textColor } = useIslandTheme();
   const [, setHasSeenWelcome] = useSetting(WELCOME_SEEN_SETTING);
-  const isShortScreen = height < SHORT_SCREEN_HEIGHT;
 
   function finishWelcome(routeNames) {
     setHasSeenWelcome(true);
@@ -44,8 +43,8 @@ export function WelcomeScreen({ navigation }) {
       <ScenePanel>
         <AppText
           role="heading"
-          variant={isShortScreen ? 'title' : 'display'}
-          className={`self-center text-center ${isShortScreen ? '' : 'max-w-[230px]'}`}
+          variant={isShort ? 'title' : 'display'}
+          className={`self-center text-center ${isShort ? '' : 'max-w-[230px]'}`}
           maxFontSizeMultiplier={1.4}
         >
           {t('welcome.title')}

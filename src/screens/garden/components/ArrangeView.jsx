@@ -73,7 +73,7 @@ export function ArrangeView({ plants }) {
           />
         ))}
       </View>
-      <IslandThumbnail plants={plants} className="aspect-[7/4] rounded-card" />
+      <IslandThumbnail plants={plants} className="aspect-[3/2] rounded-card" />
     </>
   );
 }

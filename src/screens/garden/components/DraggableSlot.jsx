@@ -30,9 +30,17 @@ export function DraggableSlot({
   const cellSize = useSharedValue({ width: 1, height: 1 });
   const offset = useSharedValue(ORIGIN);
   const isDragging = useSharedValue(false);
+  const wasDragged = useSharedValue(false);
 
   // A dropped tile rests on its target until the stored slots arrive.
   useLayoutEffect(() => offset.set(ORIGIN), [offset, plant?.id]);
+
+  // The release that ends a drag is not also a tap.
+  function pressTile() {
+    if (!wasDragged.get()) {
+      onPress();
+    }
+  }
 
   async function dropPlant(targetSlot) {
     if (!(await onMove(slot, targetSlot))) {
@@ -45,6 +53,7 @@ export function DraggableSlot({
     minDistance: MIN_DRAG_DISTANCE,
     onActivate: () => {
       isDragging.set(true);
+      wasDragged.set(true);
     },
     onUpdate: event => {
       offset.set({ x: event.translationX, y: event.translationY });
@@ -100,7 +109,8 @@ export function DraggableSlot({
             aria-checked={isSelected}
             // A dragged tile stays opaque instead of dimming as a pressed one.
             style={{ opacity: 1 }}
-            onPress={onPress}
+            onPressIn={() => wasDragged.set(false)}
+            onPress={pressTile}
           />
         </Animated.View>
       </GestureDetector>

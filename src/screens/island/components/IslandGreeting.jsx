@@ -36,7 +36,8 @@ function describeGarden(t, plants) {
   });
 }
 
-export function IslandGreeting({ plants }) {
+/** `isCompact` leaves only the greeting and the name, above a high horizon. */
+export function IslandGreeting({ isCompact, plants }) {
   const { t } = useTranslation();
   const { textColor } = useIslandTheme();
   const { name, setName } = useIsland();
@@ -49,10 +50,16 @@ export function IslandGreeting({ plants }) {
 
   return (
     <View pointerEvents="box-none" className="flex-1 items-start">
-      <AppText variant="label" {...textProps}>
-        {format(hourStart, 'EEEE d MMMM')}
-      </AppText>
-      <AppText role="heading" variant="display" {...textProps}>
+      {!isCompact && (
+        <AppText variant="label" {...textProps}>
+          {format(hourStart, 'EEEE d MMMM')}
+        </AppText>
+      )}
+      <AppText
+        role="heading"
+        variant={isCompact ? 'title' : 'display'}
+        {...textProps}
+      >
         {t(`island.greeting.${getDayPeriod(getHours(hourStart))}`)}
       </AppText>
       <Touchable
@@ -71,7 +78,7 @@ export function IslandGreeting({ plants }) {
         </AppText>
         <Icon icon={faPen} size={12} color={textColor} />
       </Touchable>
-      {plants && (
+      {plants && !isCompact && (
         <AppText variant="label" weight="regular" {...textProps}>
           {describeGarden(t, plants)}
         </AppText>

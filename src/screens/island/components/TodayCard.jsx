@@ -17,14 +17,14 @@ import { TemplateChooserSheet } from '../../editor/TemplateChooserSheet';
 // The card floats over the island and cannot scroll.
 const TEXT_PROPS = { maxFontSizeMultiplier: 1.4 };
 
-export function TodayCard({ minToNextSeed = MINUTES_PER_SEED }) {
+export function TodayCard({ isCompact, minToNextSeed = MINUTES_PER_SEED }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const todayFocusMin = useTodayFocusMin();
   const [isChoosingTemplate, setIsChoosingTemplate] = useState(false);
 
   return (
-    <Card className="mx-4 gap-3 p-4">
+    <Card className={`mx-4 ${isCompact ? 'gap-2 p-3' : 'gap-3 p-4'}`}>
       <View className="flex-row items-center gap-3">
         <View className="min-w-[30%] border-r border-border pr-3">
           <AppText variant="caption" color="textMuted" {...TEXT_PROPS}>
