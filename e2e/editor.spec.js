@@ -66,9 +66,9 @@ test('applies every format, and keeps them through a second edit', async ({
     await expect(input).toBeFocused();
   }
   await openNewEntry(app);
-  await getTitleInput(page).fill('Formats');
+  await getTitleInput(page).pressSequentially('Formats\n');
+  await expect(input).toBeFocused();
 
-  await input.click();
   for (const name of ['Heading', 'Bulleted', 'Numbered', 'Quote']) {
     await toggleFormat(name);
     await input.pressSequentially(`${name}\n`);

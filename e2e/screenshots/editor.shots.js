@@ -40,7 +40,7 @@ test('writing from a template', async ({ openApp, page, capture }) => {
   await getButton(page, 'Add photo').scrollIntoViewIfNeeded();
   await capture('editor-photos');
 
-  await page.getByRole('button', { name: 'Sun 10 January' }).click();
+  await page.getByRole('button', { name: 'Sun 10 Jan' }).click();
   await capture('editor-date');
   await getButton(page, 'Close').click();
   await getButton(page, 'More').click();
@@ -61,7 +61,7 @@ test('a blank page and its problems', async ({ openApp, page, capture }) => {
   await app.run(({ platform }) =>
     platform.camera.setPermissionAnswer('denied'),
   );
-  await getButton(page, 'Attach a photo').click();
+  await getButton(page, 'Add photo').click();
   await capture('editor-photo-sources');
   await getButton(page, 'Take a photo').click();
   await getTitleInput(page).fill('The long way round, '.repeat(7));

@@ -18,6 +18,11 @@ test('reading the sample journal', async ({ openApp, page, capture }) => {
   await capture('reader-scrolled');
   await getButton(page, 'More').click();
   await capture('reader-menu');
+  await getButton(page, 'Edit note').click();
+  await capture('reader-note');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Add to collection').click();
+  await capture('reader-collections');
   await getButton(page, 'Close').click();
 
   await getButton(page, 'Next entry').click();

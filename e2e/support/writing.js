@@ -32,7 +32,7 @@ export async function openNewEntry(app, templateName = 'Blank page') {
 
 /** `files` are paths or Playwright file payloads. */
 export async function addPhotos(page, files) {
-  await getButton(page, 'Attach a photo').click();
+  await getButton(page, 'Add photo').click();
   const chooser = page.waitForEvent('filechooser');
   await getButton(page, 'Choose from library').click();
   await (await chooser).setFiles(files);

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_PHOTO_COUNT } from '../../constants/journal';
 import { useToast } from '../../context/FeedbackContext';
@@ -13,6 +14,7 @@ export function useDraftPhotos(draft) {
   const { t } = useTranslation();
   const { journal, platform } = useServices();
   const showToast = useToast();
+  const undoToastRef = useRef(null);
   const getPhotos = () => draft.getState().fields.photos;
   const getFreeCount = () => MAX_PHOTO_COUNT - getPhotos().length;
 
@@ -57,10 +59,17 @@ export function useDraftPhotos(draft) {
     },
   });
 
+  // Undo edits this draft, so its toast must not outlive the editor.
+  useEffect(
+    () => () =>
+      showToast(toast => (toast === undoToastRef.current ? null : toast)),
+    [showToast],
+  );
+
   function removePhoto(photo) {
     const index = getPhotos().indexOf(photo);
     draft.setFields({ photos: getPhotos().filter(other => other !== photo) });
-    showToast({
+    undoToastRef.current = {
       message: t('editor.photos.removed'),
       actionLabel: t('common.undo'),
       async onAction() {
@@ -73,7 +82,8 @@ export function useDraftPhotos(draft) {
         });
         await draft.flush();
       },
-    });
+    };
+    showToast(undoToastRef.current);
   }
 
   return {

@@ -1,12 +1,39 @@
-import { useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { usePlatform } from '../../context/ServicesContext';
 
 /** Connects the one formatting toolbar to the section that was focused last. */
 export function useSectionInputs() {
+  const navigation = useNavigation();
+  const { appState } = usePlatform();
   const inputsRef = useRef([]);
   const [activeIndex, setActiveIndex] = useState(0);
   const [formatsByIndex, setFormatsByIndex] = useState({});
 
+  // Keyboard.dismiss() blurs only React Native's own text inputs.
+  const dismissKeyboard = useCallback(() => {
+    Keyboard.dismiss();
+    inputsRef.current.forEach(input => input?.blur());
+  }, []);
+
+  // The keyboard would otherwise cover the prompt to leave, or the Lock Gate.
+  useEffect(
+    () => navigation.addListener('beforeRemove', dismissKeyboard),
+    [dismissKeyboard, navigation],
+  );
+  useEffect(
+    () =>
+      appState.subscribe(state => {
+        if (state === 'background') {
+          dismissKeyboard();
+        }
+      }),
+    [appState, dismissKeyboard],
+  );
+
   return {
+    dismissKeyboard,
     formats: formatsByIndex[activeIndex],
     focusFirstSection: () => inputsRef.current[0].focus(),
 
@@ -24,8 +51,5 @@ export function useSectionInputs() {
       onChangeFormats: formats =>
         setFormatsByIndex(previous => ({ ...previous, [index]: formats })),
     }),
-
-    // Keyboard.dismiss() blurs only React Native's own text inputs.
-    blurSections: () => inputsRef.current.forEach(input => input?.blur()),
   };
 }

@@ -16,6 +16,7 @@ import {
   formatEntryTime,
   getLocalDay,
 } from '../../../domain/journal/entryDate';
+import { useIsNarrowScreen } from '../../../hooks/editor/useIsNarrowScreen';
 import { useFavoriteToggle } from '../../../hooks/journal/useFavoriteToggle';
 import { useJournalQuery } from '../../../hooks/journal/useJournalQuery';
 
@@ -58,9 +59,10 @@ export function EditorHeader({ draft, draftState, onPressDate, onPressMore }) {
   const { createdAt, favorite } = draftState.fields;
   const status = getSaveStatus(draftState);
   const currentYear = formatEntryDate(getLocalDay(clock.now()), 'yyyy');
+  const dayPattern = useIsNarrowScreen() ? 'EEE d MMM' : 'EEE d MMMM';
   const dateText = formatEntryDate(
     createdAt,
-    createdAt.startsWith(currentYear) ? 'EEE d MMMM' : 'd MMM yyyy',
+    createdAt.startsWith(currentYear) ? dayPattern : 'd MMM yyyy',
   );
 
   return (

@@ -7,12 +7,13 @@ import { faListOl } from '@fortawesome/free-solid-svg-icons/faListOl';
 import { faListUl } from '@fortawesome/free-solid-svg-icons/faListUl';
 import { faQuoteLeft } from '@fortawesome/free-solid-svg-icons/faQuoteLeft';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { FloatingBar } from '../../../components/FloatingBar';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Touchable } from '../../../components/Touchable';
 import { useIsKeyboardVisible } from '../../../hooks/editor/useIsKeyboardVisible';
+import { useIsNarrowScreen } from '../../../hooks/editor/useIsNarrowScreen';
 import { useFloatingBarInset } from '../../../hooks/useBottomInset';
 
 const KEYBOARD_GAP = 8;
@@ -29,18 +30,16 @@ const FORMATS = [
 
 export function EditorToolbar({ formats, onCommand, onAddPhoto, onDone }) {
   const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   const bottomInset = useFloatingBarInset();
   const marginBottom = useIsKeyboardVisible() ? KEYBOARD_GAP : bottomInset;
 
   return (
     <FloatingBar style={{ marginBottom }}>
-      <ScrollView
-        horizontal
+      <View
         role="toolbar"
         aria-label={t('editor.formatting')}
-        keyboardShouldPersistTaps="always"
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="grow"
+        className="flex-1 flex-row"
       >
         {FORMATS.map(({ name, command, icon }) => {
           const isActive = Boolean(formats?.[name].isActive);
@@ -50,9 +49,8 @@ export function EditorToolbar({ formats, onCommand, onAddPhoto, onDone }) {
               role="switch"
               aria-label={t(`editor.formats.${name}`)}
               aria-checked={isActive}
-              hitSlop={2}
               onPress={() => onCommand(command)}
-              className={`h-11 min-w-10 grow items-center justify-center rounded-thumbnail ${isActive ? 'bg-primary-surface' : ''}`}
+              className={`h-11 flex-1 items-center justify-center rounded-thumbnail ${isActive ? 'bg-primary-surface' : ''}`}
             >
               <Icon
                 icon={icon}
@@ -61,14 +59,19 @@ export function EditorToolbar({ formats, onCommand, onAddPhoto, onDone }) {
             </Touchable>
           );
         })}
-      </ScrollView>
-      <View className="h-6 w-px bg-border" />
-      <IconButton
-        icon={faCamera}
-        color="textSecondary"
-        label={t('editor.photos.attach')}
-        onPress={onAddPhoto}
-      />
+      </View>
+      {/* The photo grid offers the same action where this has no room. */}
+      {!isNarrowScreen && (
+        <>
+          <View className="h-6 w-px bg-border" />
+          <IconButton
+            icon={faCamera}
+            color="textSecondary"
+            label={t('editor.photos.attach')}
+            onPress={onAddPhoto}
+          />
+        </>
+      )}
       <IconButton
         icon={faCheck}
         variant="primary"

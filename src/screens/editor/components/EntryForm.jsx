@@ -5,7 +5,7 @@ import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { PhotoViewer } from '../../../components/journal/PhotoViewer';
 import { TagPickerSheet } from '../../../components/journal/TagPickerSheet';
 import { ActionSheet } from '../../../components/overlays/ActionSheet';
@@ -48,13 +48,8 @@ export function EntryForm(draftParams) {
     },
   });
 
-  function dismissKeyboard() {
-    Keyboard.dismiss();
-    sectionInputs.blurSections();
-  }
-
   function openSheet(name) {
-    dismissKeyboard();
+    sectionInputs.dismissKeyboard();
     setSheetName(name);
   }
 
@@ -115,7 +110,7 @@ export function EntryForm(draftParams) {
           onAdd={openPhotoSources}
           onRemove={draftPhotos.removePhoto}
           onOpen={index => {
-            dismissKeyboard();
+            sectionInputs.dismissKeyboard();
             setViewedPhotoIndex(index);
           }}
         />
@@ -124,10 +119,7 @@ export function EntryForm(draftParams) {
         formats={sectionInputs.formats}
         onCommand={sectionInputs.runCommand}
         onAddPhoto={openPhotoSources}
-        onDone={() => {
-          dismissKeyboard();
-          navigation.goBack();
-        }}
+        onDone={() => navigation.goBack()}
       />
 
       <EntryDateSheet

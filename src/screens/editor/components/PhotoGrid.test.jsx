@@ -78,6 +78,17 @@ test('Undo puts a removed photo back in its position', async () => {
   expect(await listStoredEntries(services)).toMatchObject([{ photoIds }]);
 });
 
+test('withdraws Undo for a removed photo when the editor closes', async () => {
+  const services = await openNewEntry();
+  await addPhotos(services, [TEST_IMAGE, TEST_IMAGE]);
+  await pressButton('Remove photo 2');
+
+  await pressButton('Done');
+
+  await waitFor(() => expect(screen.queryByLabelText('Title')).toBeNull());
+  expect(screen.queryByText('Photo removed')).toBeNull();
+});
+
 test.each([
   ['camera', 'Take a photo', /can’t use the camera/],
   ['imagePicker', 'Choose from library', /can’t see your photos/],

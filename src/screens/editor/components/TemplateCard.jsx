@@ -15,6 +15,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { ProBadge } from '../../../components/ProBadge';
 import { TAG_COLORS } from '../../../constants/journal';
+import { useIsNarrowScreen } from '../../../hooks/editor/useIsNarrowScreen';
 
 const [GREEN, TEAL, BLUE, PURPLE, PINK, CORAL, AMBER, OLIVE] = TAG_COLORS;
 const TILE_ALPHA_HEX = '29';
@@ -34,6 +35,7 @@ const APPEARANCES = {
 
 export function TemplateCard({ templateId, isLocked, onPress }) {
   const { t } = useTranslation();
+  const nameVariant = useIsNarrowScreen() ? 'body' : 'heading';
   const { icon, color } = APPEARANCES[templateId];
   const name = t(`templates.${templateId}.name`);
   const description = t(`templates.${templateId}.description`);
@@ -54,7 +56,9 @@ export function TemplateCard({ templateId, isLocked, onPress }) {
         </View>
         {isLocked && <ProBadge />}
       </View>
-      <AppText variant="heading">{name}</AppText>
+      <AppText variant={nameVariant} weight="semibold">
+        {name}
+      </AppText>
       <AppText variant="caption" color="textMuted" className="mt-0.5">
         {description}
       </AppText>

@@ -26,7 +26,7 @@ const WAVES = [
 /** The header of an entry without photos: the sea at the hour it was written. */
 export function TideHeader({ createdAt, height }) {
   const { Gradient } = usePlatform().views;
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const hour = toPickerDate(createdAt).getHours();
   const isDay = hour >= SUNRISE_HOUR && hour < SUNSET_HOUR;
 
@@ -35,7 +35,7 @@ export function TideHeader({ createdAt, height }) {
       <Gradient
         colors={[
           colors.infoSurface,
-          isDay ? colors.proSurface : colors.primarySurface,
+          isDay && !isDark ? colors.proSurface : colors.primarySurface,
         ]}
         style={StyleSheet.absoluteFill}
       />
