@@ -1,15 +1,18 @@
+import { readFileSync } from 'node:fs';
 import { v4 as createUuid } from 'uuid';
 
-const JPEG_SIGNATURE = [0xff, 0xd8, 0xff, 0xe0];
+const PHOTO_BYTES = Uint8Array.from(
+  readFileSync(`${__dirname}/../sampleJournal/photos/tide-pools.jpg`),
+);
 
-/** Imports a small JPEG as if from the picker, which then deletes its file. */
+/** Imports a JPEG as if from the picker, which then deletes its file. */
 export async function importTestPhoto({ platform: { files }, journal }) {
   const path = `${files.cacheDirectory}/${createUuid()}.jpg`;
-  files.writeBytes(path, Uint8Array.from([...JPEG_SIGNATURE, 1, 2, 3, 4]));
+  files.writeBytes(path, PHOTO_BYTES);
   const photo = await journal.importPhoto({
     uri: `file://${path}`,
-    width: 400,
-    height: 300,
+    width: 1200,
+    height: 900,
   });
   await files.remove(path);
   return photo;

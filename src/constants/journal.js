@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import tokens from './tokens.json';
 
 // Lengths are in Unicode code points.
@@ -9,6 +10,7 @@ export const MAX_NOTE_LENGTH = 140;
 export const MAX_PHOTO_COUNT = 10;
 
 export const RETENTION_DAYS = 30;
+export const RETENTION_MS = RETENTION_DAYS * millisecondsInDay;
 export const PAGE_SIZE = 30;
 export const MOODS = [1, 2, 3, 4, 5];
 export const TAG_COLORS = tokens.colors.tags;

@@ -122,3 +122,16 @@ export function buildItemPlacements(collectionId, placements, nowMs) {
         updated_at = MAX(excluded.updated_at, updated_at + 1)`,
   );
 }
+
+export function buildItemWrites(items) {
+  return buildUpserts(
+    'collection_items',
+    items.map(item => ({
+      id: item.id,
+      collection_id: item.collectionId,
+      entry_id: item.entryId,
+      position: item.position,
+      ...toSyncColumns(item),
+    })),
+  );
+}

@@ -71,7 +71,7 @@ function toEntryColumns(record) {
 
 /**
  * Builds the statements that store complete `records`, from one save to a
- * batch of MAX_BATCH_SIZE. `previousRecords` is from `getEntryRecords`.
+ * batch of 1,000. `previousRecords` is from `getEntryRecords`.
  */
 export async function buildEntryWrites(database, records, previousRecords) {
   const sortKeys = await allocateSortKeys(

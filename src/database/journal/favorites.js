@@ -52,12 +52,19 @@ export function buildFavoriteAdditions(entryIds, nowMs) {
   );
 }
 
-/** A note is the user's writing, so it goes when its entry is erased. */
-export function buildNoteErasure(entryIds, nowMs) {
+/**
+ * A note is the user's writing, so it goes when its entry is erased. With
+ * `keepsSyncedNotes`, one that the server holds waits for the server's purge.
+ */
+export function buildNoteErasure(
+  entryIds,
+  nowMs,
+  { keepsSyncedNotes = false } = {},
+) {
   return buildForIds(
     entryIds,
     list => `UPDATE favorites SET note = '', search_terms = '', ${MARK_CHANGED}
-      WHERE note != '' AND id IN (${list})`,
+      WHERE note != '' AND id IN (${list}) ${keepsSyncedNotes ? 'AND base_version = 0' : ''}`,
     [nowMs],
   );
 }

@@ -44,7 +44,8 @@ function encodeSymbol(symbol) {
 /** The searchable form of `text`, stored beside it in `search_terms`. */
 export function createSearchTerms(text) {
   const terms = new Set();
-  for (const { kind, forms } of tokenizeText(text)) {
+  const distinctText = [...new Set(text.split(/\s+/))].join(' ');
+  for (const { kind, forms } of tokenizeText(distinctText)) {
     if (kind === 'word') {
       forms.forEach(form => terms.add(form));
     } else if (kind === 'symbol') {

@@ -8,8 +8,6 @@ import {
 import { buildIndexKeyChange } from './searchIndex';
 import { buildForRows, queryAll } from './sql';
 
-/** Below MAX_KEY_STEP, so that one widened gap always holds a whole batch. */
-export const MAX_BATCH_SIZE = 500;
 const MIN_WIDENED_STEP = MAX_KEY_STEP / 16;
 const INITIAL_NEIGHBOR_COUNT = 4;
 
@@ -90,7 +88,7 @@ async function widenGap(database, gap, minStep, neighborCount) {
 }
 
 /**
- * Returns a Map from ID to an unused sort key for at most MAX_BATCH_SIZE
+ * Returns a Map from ID to an unused sort key for fewer than MAX_KEY_STEP
  * `{ id, createdAtMs }` that are new or have a new time. It may change the
  * keys of other entries, so it must run inside `runExclusive`.
  */

@@ -57,7 +57,7 @@ export const JOURNAL_SCHEMA = [
     CROSS JOIN tags AS shown ON shown.id = stored.canonical_id`,
 
   // path is relative to the documents directory. upload_state is 'pending',
-  // 'uploaded' or 'rejected'.
+  // 'uploaded', 'rejected' (by the server) or 'missing' (no file to upload).
   `CREATE TABLE photos (
     id TEXT PRIMARY KEY,
     path TEXT NOT NULL,

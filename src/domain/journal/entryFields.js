@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import {
   MAX_BODY_LENGTH,
   MAX_PHOTO_COUNT,
@@ -84,6 +85,15 @@ export function parseEntryFields(input) {
     ...Object.entries(FIELD_PARSERS)
       .filter(([name]) => input[name] !== undefined)
       .map(([name, parseField]) => parseField(input[name])),
+  );
+}
+
+/** Whether two versions of an entry hold the same title, body and photos. */
+export function hasSameWriting(left, right) {
+  return (
+    left.title === right.title &&
+    left.body === right.body &&
+    isEqual(left.photoIds, right.photoIds)
   );
 }
 

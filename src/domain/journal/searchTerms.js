@@ -17,6 +17,8 @@ const TOKEN_PATTERN = new RegExp(
   'gu',
 );
 const ASCII_WORD = /^[a-zA-Z0-9]+$/;
+// Han characters and kana, which folding leaves unchanged.
+const FOLDED_CHARACTER = /^[\u3041-\u3096\u30a1-\u30fa\u3400-\u9fff]$/;
 const APOSTROPHE = /['’ʼ]/;
 const NON_WORD_CHARACTERS = /[^\p{L}\p{N}\p{M}]/gu;
 // Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, the
@@ -83,7 +85,7 @@ export function tokenizeText(text) {
         tokens.push({ kind: 'run', forms: [], offsets: [], start });
       }
       const run = tokens.at(-1);
-      run.forms.push(foldText(source));
+      run.forms.push(FOLDED_CHARACTER.test(source) ? source : foldText(source));
       run.offsets.push(start);
       run.end = end;
     } else if (word) {

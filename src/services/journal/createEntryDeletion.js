@@ -1,5 +1,13 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { PAGE_SIZE, RETENTION_DAYS } from '../../constants/journal';
+import {
+  PAGE_SIZE,
+  RETENTION_DAYS,
+  RETENTION_MS,
+} from '../../constants/journal';
+import {
+  buildConflictDismissals,
+  listOpenConflicts,
+} from '../../database/journal/conflicts';
 import {
   buildEntryErasure,
   buildMarkEntriesChanged,
@@ -11,8 +19,6 @@ import { buildNoteErasure } from '../../database/journal/favorites';
 import { listPhotosByOwner } from '../../database/journal/photos';
 import { buildSetDeleted } from '../../database/journal/sql';
 import { loadEntryRows, loadPage } from './entryRows';
-
-const RETENTION_MS = RETENTION_DAYS * millisecondsInDay;
 
 /** Deleting, Recently deleted, and erasing for good. */
 export function createEntryDeletion({
@@ -45,16 +51,30 @@ export function createEntryDeletion({
     });
   }
 
-  async function eraseListedEntries(listIds, { isUserAction }) {
+  async function buildUserErasure(ids, nowMs) {
+    const conflicts = await listOpenConflicts(database, ids);
+    return [
+      ...buildMarkEntriesChanged(ids, nowMs),
+      ...buildNoteErasure(ids, nowMs),
+      ...buildConflictDismissals(
+        conflicts.map(({ id }) => id),
+        nowMs,
+      ),
+    ];
+  }
+
+  // Every device and the server purge by themselves. Syncing a purge could
+  // erase an entry that another device has restored meanwhile.
+  const buildPurge = (ids, nowMs) =>
+    buildNoteErasure(ids, nowMs, { keepsSyncedNotes: true });
+
+  async function eraseListedEntries(listIds, buildRelatedChanges) {
     const photos = await writer.commit(async nowMs => {
       const ids = await listIds(nowMs);
       return {
         statements: [
           ...buildEntryErasure(ids),
-          ...buildNoteErasure(ids, nowMs),
-          // Every device and the server purge by themselves. Syncing a purge
-          // could erase an entry that another device has restored meanwhile.
-          ...(isUserAction ? buildMarkEntriesChanged(ids, nowMs) : []),
+          ...(await buildRelatedChanges(ids, nowMs)),
         ],
         result: Object.values(await listPhotosByOwner(database, ids)).flat(),
       };
@@ -95,18 +115,16 @@ export function createEntryDeletion({
 
     /** Erases those of `entryIds` that are in Recently deleted. */
     eraseEntries: entryIds =>
-      eraseListedEntries(() => filterDeletedIds(entryIds), {
-        isUserAction: true,
-      }),
+      eraseListedEntries(() => filterDeletedIds(entryIds), buildUserErasure),
 
     eraseDeletedEntries: () =>
-      eraseListedEntries(() => listDeletedIds(), { isUserAction: true }),
+      eraseListedEntries(() => listDeletedIds(), buildUserErasure),
 
     purgeExpiredEntries: () =>
       eraseListedEntries(
         nowMs =>
           listDeletedIds({ cursor: { deletedAt: nowMs - RETENTION_MS + 1 } }),
-        { isUserAction: false },
+        buildPurge,
       ),
   };
 }

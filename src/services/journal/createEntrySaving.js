@@ -1,21 +1,24 @@
 import chunk from 'lodash/chunk';
 import isEqual from 'lodash/isEqual';
 import { v4 as createUuid } from 'uuid';
+import { buildConflictWrites } from '../../database/journal/conflicts';
 import {
   buildEntryWrites,
   getEntryRecords,
 } from '../../database/journal/entryRecords';
 import { buildIndexMerge } from '../../database/journal/searchIndex';
-import { MAX_BATCH_SIZE } from '../../database/journal/sortKeyAllocation';
 import { listTagRecords } from '../../database/journal/tags';
 import { createTimestamp } from '../../domain/journal/entryDate';
 import {
   EMPTY_ENTRY_FIELDS,
+  hasSameWriting,
   isBlankEntry,
   parseEntryFields,
 } from '../../domain/journal/entryFields';
 import { applyTagSelection } from '../../domain/journal/tagAliases';
 import { planFavoriteChange } from './planFavoriteChange';
+
+const IMPORT_BATCH_SIZE = 500;
 
 function parseInput(input) {
   return {
@@ -37,7 +40,29 @@ export function createEntrySaving({ platform, database, writer, reading }) {
     };
   }
 
-  /** Returns the record to store, or null when `fields` change nothing. */
+  function createConflict({
+    id,
+    title,
+    body,
+    templateId,
+    photoIds,
+    updatedAt,
+  }) {
+    return writer.markChanged({
+      id: createUuid(),
+      entryId: id,
+      title,
+      body,
+      templateId,
+      photoIds,
+      editedAt: updatedAt,
+    });
+  }
+
+  /**
+   * Returns `{ record, conflict }` to store, or null when `fields` change
+   * nothing. Writing that the caller replaces unseen is kept as the conflict.
+   */
   function applyInput({ id, fields, baseRevision }, previous, tags) {
     const base = previous ?? createRecord(id);
     const record = { ...base, ...fields };
@@ -47,12 +72,18 @@ export function createEntrySaving({ platform, database, writer, reading }) {
     if (isEqual(record, previous)) {
       return null;
     }
-    // The caller has not seen the stored text. Without a base version, the
-    // server treats this save as concurrent and keeps that text as a conflict.
-    if (baseRevision !== undefined && baseRevision !== base.revision) {
-      record.baseVersion = 0;
-    }
-    return writer.markChanged({ ...record, deletedAt: null });
+    const replacesUnseenWriting =
+      (baseRevision ?? base.revision) !== base.revision &&
+      !isBlankEntry(base) &&
+      !hasSameWriting(base, record);
+    return {
+      record: writer.markChanged({
+        ...record,
+        revision: base.revision + (replacesUnseenWriting ? 1 : 0),
+        deletedAt: null,
+      }),
+      conflict: replacesUnseenWriting ? createConflict(base) : null,
+    };
   }
 
   async function planSave(inputs, nowMs, { skipsBlankEntries }) {
@@ -69,9 +100,10 @@ export function createEntrySaving({ platform, database, writer, reading }) {
         previousRecords.has(id) ||
         !isBlankEntry({ ...EMPTY_ENTRY_FIELDS, ...fields }),
     );
-    const records = savedInputs
+    const outcomes = savedInputs
       .map(input => applyInput(input, previousRecords.get(input.id), tags))
       .filter(Boolean);
+    const records = outcomes.map(({ record }) => record);
     const favoritePlans = await Promise.all(
       [true, false].map(isFavorite =>
         planFavoriteChange(database, {
@@ -86,25 +118,29 @@ export function createEntrySaving({ platform, database, writer, reading }) {
     return {
       statements: [
         ...(await buildEntryWrites(database, records, previousRecords)),
+        ...buildConflictWrites(
+          outcomes.flatMap(({ conflict }) => conflict ?? []),
+        ),
         ...favoritePlans.flatMap(plan => plan.statements),
       ],
       entryIds: [
         ...records.map(({ id }) => id),
         ...favoritePlans.flatMap(plan => plan.entryIds),
       ],
-      result: previousRecords,
+      result: [...records, ...previousRecords.values()],
     };
   }
 
   async function saveInput(rawInput, options) {
     const input = parseInput(rawInput);
-    const previousRecords = await writer.commit(nowMs =>
+    const [savedRecord] = await writer.commit(nowMs =>
       planSave([input], nowMs, options),
     );
     const entry = await reading.getEntry(input.id, { includeDeleted: true });
     // Sync may already have replaced the text again, unseen by the caller.
-    const revision = previousRecords.get(input.id)?.revision ?? 0;
-    return entry && { ...entry, revision };
+    return savedRecord && entry
+      ? { ...entry, revision: savedRecord.revision }
+      : entry;
   }
 
   return {
@@ -120,7 +156,7 @@ export function createEntrySaving({ platform, database, writer, reading }) {
 
     /** Saves many entries, one transaction a batch. */
     async importEntries(inputs) {
-      for (const batch of chunk(inputs, MAX_BATCH_SIZE)) {
+      for (const batch of chunk(inputs, IMPORT_BATCH_SIZE)) {
         await writer.commit(nowMs =>
           planSave(batch.map(parseInput), nowMs, { skipsBlankEntries: false }),
         );
