@@ -18,7 +18,9 @@ const workletsPlugin = {
   enforce: 'pre',
   async transform(code, filePath) {
     const hasWorklets = /react-native-(reanimated|gesture-handler)|'worklet'/;
-    if (!filePath.startsWith(fromRoot('src/')) || !hasWorklets.test(code)) {
+    const isAppCode =
+      filePath.startsWith(fromRoot('src/')) && /\.jsx?$/.test(filePath);
+    if (!isAppCode || !hasWorklets.test(code)) {
       return null;
     }
     return transformAsync(code, {

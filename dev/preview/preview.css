@@ -43,3 +43,10 @@ textarea,
 [contenteditable] {
   outline: none;
 }
+
+/* On a phone a covered screen keeps its layout. The browser's navigator removes
+   it, so lists would measure their rows as empty and lose their position. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

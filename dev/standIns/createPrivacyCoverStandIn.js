@@ -1,3 +1,11 @@
 export function createPrivacyCoverStandIn() {
-  return {};
+  let isEnabled = false;
+
+  return {
+    setEnabled(nextIsEnabled) {
+      isEnabled = nextIsEnabled;
+    },
+
+    isEnabled: () => isEnabled,
+  };
 }

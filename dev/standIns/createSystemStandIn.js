@@ -1,5 +1,5 @@
 /** Records what the app asked the system to open, and simulates Android Back. */
-export function createSystemStandIn() {
+export function createSystemStandIn({ appState }) {
   const openedUrls = [];
   const backHandlers = new Set();
 
@@ -11,6 +11,7 @@ export function createSystemStandIn() {
       openedUrls.push('app-settings:');
     },
     hideSplash: async () => {},
+    leaveApp: () => appState.setState('background'),
     subscribeToBack(handler) {
       backHandlers.add(handler);
       return () => backHandlers.delete(handler);

@@ -4,6 +4,7 @@ import account from './en/account.json';
 import browse from './en/browse.json';
 import common from './en/common.json';
 import editor from './en/editor.json';
+import exportTexts from './en/export.json';
 import favorites from './en/favorites.json';
 import focus from './en/focus.json';
 import island from './en/island.json';
@@ -32,6 +33,7 @@ for (const texts of [
   focus,
   island,
   privacy,
+  exportTexts,
   account,
   letters,
 ]) {

@@ -6,6 +6,8 @@ export function createSystemAdapter() {
     openUrl: url => Linking.openURL(url),
     openSettings: () => Linking.openSettings(),
     hideSplash: () => BootSplash.hide({ fade: true }),
+    // On Android this finishes the activity, as Back does on the first screen.
+    leaveApp: () => BackHandler.exitApp(),
 
     /** `handler` returns true when it has consumed the Android Back press. */
     subscribeToBack(handler) {

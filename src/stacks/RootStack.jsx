@@ -3,6 +3,7 @@ import { WELCOME_SEEN_SETTING } from '../constants/onboarding';
 import { useServices } from '../context/ServicesContext';
 import { JOURNAL_ROUTES } from './routes/journalRoutes';
 import { EDITOR_ROUTES } from './routes/editorRoutes';
+import { EXPORT_ROUTES } from './routes/exportRoutes';
 import { FAVORITES_ROUTES } from './routes/favoritesRoutes';
 import { FOCUS_ROUTES } from './routes/focusRoutes';
 import { ISLAND_ROUTES } from './routes/islandRoutes';
@@ -22,19 +23,17 @@ const ROUTES = [
   ...FOCUS_ROUTES,
   ...ISLAND_ROUTES,
   ...SETTINGS_ROUTES,
+  ...EXPORT_ROUTES,
   ...ACCOUNT_ROUTES,
   ...LETTERS_ROUTES,
 ];
 
 export function RootStack() {
   const { settings } = useServices();
-  const hasWelcome = ROUTES.some(route => route.name === 'Welcome');
 
   return (
     <Stack.Navigator
-      initialRouteName={
-        settings.get(WELCOME_SEEN_SETTING) || !hasWelcome ? 'Tabs' : 'Welcome'
-      }
+      initialRouteName={settings.get(WELCOME_SEEN_SETTING) ? 'Tabs' : 'Welcome'}
       screenOptions={{ headerShown: false }}
     >
       <Stack.Screen name="Tabs" component={TabStack} />

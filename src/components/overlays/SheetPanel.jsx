@@ -85,7 +85,7 @@ export function SheetPanel({
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={closeSheet}
-          className="shrink rounded-t-sheet bg-background"
+          className="-mx-px shrink rounded-t-sheet border border-b-0 border-border bg-background"
           style={{ paddingBottom: bottomInset }}
         >
           <GestureDetector gesture={dragGesture}>

@@ -5,9 +5,8 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '../../../components/Chip';
-import { ActionSheet } from '../../../components/overlays/ActionSheet';
+import { ChoiceSheet } from '../../../components/overlays/ChoiceSheet';
 import { SearchField } from '../../../components/SearchField';
-import { SelectionMark } from '../../../components/SelectionMark';
 import { useEntries } from '../../../hooks/journal/useEntries';
 import { EntryCardList } from './EntryCardList';
 import { FavoriteMenu } from './FavoriteMenu';
@@ -90,21 +89,14 @@ export function FavoriteList({
         onLongPress={setMenuEntry}
         onClearSearch={() => setSearchText('')}
       />
-      <ActionSheet
+      <ChoiceSheet
         isVisible={isChoosingSort}
         onClose={() => setIsChoosingSort(false)}
         title={t('favorites.sort.title')}
-        actions={sorts.map(option => ({
-          title: t(`favorites.sort.${option}`),
-          role: 'radio',
-          'aria-checked': option === sort,
-          leading: (
-            <View className="w-8">
-              <SelectionMark isSelected={option === sort} />
-            </View>
-          ),
-          onPress: () => setSort(option),
-        }))}
+        values={sorts}
+        value={sort}
+        getLabel={option => t(`favorites.sort.${option}`)}
+        onChange={setSort}
       />
       <FavoriteMenu
         entry={menuEntry}
