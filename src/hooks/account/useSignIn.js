@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 
 const meta = { showsOwnError: true };
@@ -10,31 +9,31 @@ const meta = { showsOwnError: true };
  */
 export function useSignIn({ onSignedIn }) {
   const { account } = useServices();
-  const [challenge, setChallenge] = useState(null);
-
   const codeRequest = useMutation({
-    mutationFn: account.requestCode,
-    onSuccess: email => setChallenge({ email }),
+    mutationFn: async email => ({ email: await account.requestCode(email) }),
     meta,
   });
 
   const providerSignIn = useMutation({
-    mutationFn: account.signInWithProvider,
-    onSuccess({ status, email, linkToken }, provider) {
-      if (status === 'needsCode') {
-        setChallenge({ email, provider, linkToken });
-      } else if (status === 'signedIn') {
+    async mutationFn(provider) {
+      const { status, email, linkToken } =
+        await account.signInWithProvider(provider);
+      if (status === 'signedIn') {
         onSignedIn();
       }
+      return status === 'needsCode' ? { email, provider, linkToken } : null;
     },
     meta,
   });
 
   return {
-    challenge,
+    challenge: codeRequest.data ?? providerSignIn.data ?? null,
     codeRequest,
     providerSignIn,
-    cancelChallenge: () => setChallenge(null),
+    cancelChallenge() {
+      codeRequest.reset();
+      providerSignIn.reset();
+    },
   };
 }
 

@@ -2,7 +2,7 @@ import { faCrown } from '@fortawesome/free-solid-svg-icons/faCrown';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { FocusedStatusBar } from '../../components/FocusedStatusBar';
@@ -18,9 +18,14 @@ import { ProBenefits } from './components/ProBenefits';
 import { PurchaseFooter } from './components/PurchaseFooter';
 import { SubscriberFooter, SubscriberNotice } from './components/Subscriber';
 
+// Below this height the plans come first, so that both show without scrolling.
+const MIN_BENEFITS_FIRST_HEIGHT = 720;
+
 export function PaywallScreen({ navigation }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  const showsBenefitsFirst =
+    useWindowDimensions().height >= MIN_BENEFITS_FIRST_HEIGHT;
   const isPro = useIsPro();
   const plansQuery = usePlans();
   const [planName, setPlanName] = useState('annual');
@@ -28,6 +33,7 @@ export function PaywallScreen({ navigation }) {
   return (
     <Screen isFullBleed>
       <FocusedStatusBar barStyle="light-content" />
+      <View className="absolute inset-0 bg-background" />
       <ScreenScrollView
         bounces={false}
         contentContainerStyle={{ flexGrow: 1, paddingBottom: 16 }}
@@ -49,7 +55,7 @@ export function PaywallScreen({ navigation }) {
               <Icon icon={faCrown} size={16} color="pro" />
             </View>
           </View>
-          <ProBenefits />
+          {showsBenefitsFirst && <ProBenefits />}
           {isPro ? (
             <SubscriberNotice />
           ) : (
@@ -59,6 +65,7 @@ export function PaywallScreen({ navigation }) {
               onSelect={setPlanName}
             />
           )}
+          {!showsBenefitsFirst && <ProBenefits />}
         </View>
       </ScreenScrollView>
       <View className="absolute left-5" style={{ top: top + 2 }}>

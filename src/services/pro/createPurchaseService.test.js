@@ -111,6 +111,15 @@ describe('restore', () => {
     expect(entitlement.isPro()).toBe(false);
   });
 
+  test('moves the purchase of a deleted account to a new one', async () => {
+    const buyer = await server.launchDevice();
+    await buyer.purchases.buy('pro_annual');
+    await buyer.account.deleteAccount();
+    const { purchases } = await launchWithOrdersOf(buyer);
+
+    expect(await purchases.restore()).toBe('restored');
+  });
+
   test('is not a failure when the store’s prompt is dismissed', async () => {
     const { purchases, platform } = await server.launchDevice();
     jest

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import { IslandThumbnail } from '../../../components/island/IslandThumbnail';
+import { IslandCloseUp } from '../../../components/island/IslandCloseUp';
 import { Touchable } from '../../../components/Touchable';
 import { THEMES } from '../../../constants/theme';
 import { useTheme } from '../../../context/ThemeContext';
@@ -24,7 +24,7 @@ export function ProCard() {
       className={`flex-row items-center gap-3.5 rounded-card p-2 pr-4 ${isDark ? 'bg-primary-surface' : 'bg-primary'}`}
       onPress={() => navigation.navigate('Paywall')}
     >
-      <IslandThumbnail
+      <IslandCloseUp
         themeId="blossom"
         className="h-20 w-24 rounded-thumbnail"
       />

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { IslandThumbnail } from '../../../components/island/IslandThumbnail';
+import { IslandCloseUp } from '../../../components/island/IslandCloseUp';
 import { ProBadge } from '../../../components/ProBadge';
 import { useIsPro } from '../../../hooks/useIsPro';
 
@@ -9,13 +9,19 @@ export function ProfileHeader({ account }) {
 
   return (
     <View className="mb-2 items-center">
-      <IslandThumbnail className="h-24 w-24 rounded-pill" />
-      <View className="mt-3 max-w-full flex-row items-center gap-2">
-        <AppText role="heading" variant="title" className="shrink text-center">
-          {account.displayName}
-        </AppText>
-        {isPro && <ProBadge />}
-      </View>
+      <IslandCloseUp className="h-24 w-24 rounded-pill" />
+      {isPro && (
+        <View className="-mt-3">
+          <ProBadge />
+        </View>
+      )}
+      <AppText
+        role="heading"
+        variant="title"
+        className="mt-2 max-w-full text-center"
+      >
+        {account.displayName}
+      </AppText>
       <AppText color="textSecondary" className="max-w-full text-center">
         {account.email}
       </AppText>

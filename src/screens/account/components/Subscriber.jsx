@@ -24,7 +24,7 @@ export function SubscriberNotice() {
       <View className="flex-1 gap-0.5">
         <AppText variant="heading">{t('paywall.subscribed')}</AppText>
         <AppText variant="label" weight="regular" color="textSecondary">
-          {t('paywall.paidUntil', { date: formatDate(expiresAt) })}
+          {t('paywall.periodEnd', { date: formatDate(expiresAt) })}
         </AppText>
       </View>
     </View>
