@@ -1,3 +1,4 @@
+import { restartServices } from '../../../dev/testing/restartServices';
 import { setUpDevServer } from '../../../dev/testing/setUpDevServer';
 import { waitUntil } from '../../../dev/testing/waitUntil';
 import { ISLAND_THEME_SETTING } from '../../constants/island';
@@ -45,20 +46,20 @@ describe('the session', () => {
   });
 
   test('survives a restart while offline, with Pro', async () => {
-    const { platform } = await server.launchDevice({ isPro: true });
-    platform.network.setOnline(false);
+    const device = await server.launchDevice({ isPro: true });
+    device.platform.network.setOnline(false);
 
-    const { account, entitlement } = await server.launchGuest(platform);
+    const { account, entitlement } = await restartServices(device);
 
     expect(account.getState()).toBe('signedIn');
     expect(entitlement.isPro()).toBe(true);
   });
 
   test('expires on a phone restored without its keychain', async () => {
-    const { platform } = await server.launchDevice();
-    await platform.secureStorage.remove('sessionToken');
+    const device = await server.launchDevice();
+    await device.platform.secureStorage.remove('sessionToken');
 
-    const { account } = await server.launchGuest(platform);
+    const { account } = await restartServices(device);
 
     await waitUntil(() => !account.isSignedIn());
     expect(account.getState()).toBe('expired');
