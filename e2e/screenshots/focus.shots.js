@@ -97,7 +97,7 @@ test('notices and the long stopwatch', async ({ openApp, page, capture }) => {
   await capture('focus-long-stopwatch');
 });
 
-test('stats and settings', async ({ openApp, page, capture }) => {
+test('stats', async ({ openApp, page, capture }) => {
   const app = await openApp({ now: NOW });
   const { press, choose } = createControls(page);
   await app.loadSampleJournal();
@@ -116,8 +116,11 @@ test('stats and settings', async ({ openApp, page, capture }) => {
   await press('Earlier day');
   await press('Earlier day');
   await capture('stats-day-empty');
-  await press('Back');
+});
 
+test('sound and Pomodoro settings', async ({ openApp, page, capture }) => {
+  const app = await openApp({ now: NOW });
+  const { press } = createControls(page);
   await app.openTab('Settings');
   await page.getByRole('button', { name: /^Sounds/ }).click();
   await capture('settings-sounds');

@@ -4,6 +4,7 @@ import { createTestServices } from '../../../dev/testing/createTestServices';
 import { renderApp } from '../../../dev/testing/renderApp';
 import * as textModule from '../../components/AppText';
 import { POMODORO_SETTING } from '../../constants/focus';
+import { FocusScreen } from './FocusScreen';
 
 const MINUTE_MS = 60_000;
 
@@ -11,11 +12,16 @@ const press = async (name, role = 'button') =>
   userEvent.press(await screen.findByRole(role, { name }));
 const getPlayerProps = () => screen.UNSAFE_getByType(AudioPlayer).props;
 
-async function openTab(name) {
+function openRoute(name) {
+  const { navigation } = screen.UNSAFE_getByType(FocusScreen).props;
+  act(() => navigation.navigate(name));
+}
+
+async function openFocusTab() {
   const services = await createTestServices();
   services.platform.clock.set('2027-01-11T10:00');
   await renderApp(services);
-  await press(name, 'tab');
+  await press('Focus', 'tab');
 
   const advanceClock = durationMs =>
     act(async () => {
@@ -29,7 +35,7 @@ afterEach(() => jest.restoreAllMocks());
 
 test('renders only the clock on a tick', async () => {
   const renderText = jest.spyOn(textModule, 'AppText');
-  const { advanceClock } = await openTab('Focus');
+  const { advanceClock } = await openFocusTab();
   await press('Start');
   await advanceClock(1000);
   await screen.findByText('24:59');
@@ -44,7 +50,7 @@ test('renders only the clock on a tick', async () => {
 });
 
 test('says that a session under a minute will not count before it stops', async () => {
-  const { focus } = await openTab('Focus');
+  const { focus } = await openFocusTab();
   await press('Start');
 
   await press('Stop');
@@ -60,7 +66,7 @@ test('says that a session under a minute will not count before it stops', async 
 });
 
 test('pauses a minimised session from another tab', async () => {
-  const { focus } = await openTab('Focus');
+  const { focus } = await openFocusTab();
   await press('Start');
   await press('Minimise');
   await press('Garden', 'tab');
@@ -71,7 +77,7 @@ test('pauses a minimised session from another tab', async () => {
 });
 
 test('pauses the sound with the session', async () => {
-  await openTab('Focus');
+  await openFocusTab();
   await press('Start');
   expect(getPlayerProps().isPlaying).toBe(true);
 
@@ -81,7 +87,7 @@ test('pauses the sound with the session', async () => {
 });
 
 test('stops a sound’s preview on leaving the tab', async () => {
-  const { sounds } = await openTab('Focus');
+  const { sounds } = await openFocusTab();
   await press('Birds', 'radio');
   expect(sounds.getAudibleSoundId()).toBe('birds');
 
@@ -91,7 +97,7 @@ test('stops a sound’s preview on leaving the tab', async () => {
 });
 
 test('links to Settings when notifications are denied', async () => {
-  const { platform } = await openTab('Focus');
+  const { platform } = await openFocusTab();
   platform.notifications.setPermissionAnswer('denied');
   await press('Start');
 
@@ -101,7 +107,7 @@ test('links to Settings when notifications are denied', async () => {
 });
 
 test('asks how much to keep of a stopwatch that ran for over 12 hours', async () => {
-  const { advanceClock } = await openTab('Focus');
+  const { advanceClock } = await openFocusTab();
   await press('Stopwatch', 'radio');
   await press('Start');
   await press('Minimise');
@@ -114,7 +120,7 @@ test('asks how much to keep of a stopwatch that ran for over 12 hours', async ()
 });
 
 test('shows the completion screen only once the user is back on the tabs', async () => {
-  const { focus, advanceClock } = await openTab('Focus');
+  const { focus, advanceClock } = await openFocusTab();
   await act(() => focus.start());
   await press('Stats');
   await advanceClock(25 * MINUTE_MS);
@@ -127,7 +133,7 @@ test('shows the completion screen only once the user is back on the tabs', async
 });
 
 test('opens the editor with a title for the session', async () => {
-  const { focus, advanceClock } = await openTab('Focus');
+  const { focus, advanceClock } = await openFocusTab();
   await act(() => focus.start({ label: 'Thesis' }));
   await advanceClock(25 * MINUTE_MS);
 
@@ -139,8 +145,8 @@ test('opens the editor with a title for the session', async () => {
 });
 
 test('stores changed Pomodoro defaults as a synced setting', async () => {
-  const { settings } = await openTab('Settings');
-  await press(/^Pomodoro/);
+  const { settings } = await openFocusTab();
+  openRoute('PomodoroSettings');
 
   await press('Increase Rounds');
 
@@ -150,8 +156,8 @@ test('stores changed Pomodoro defaults as a synced setting', async () => {
 });
 
 test('plays the island waves from the sound settings', async () => {
-  await openTab('Settings');
-  await press(/^Sounds/);
+  await openFocusTab();
+  openRoute('SoundSettings');
 
   await press(/^Island waves/, 'switch');
 
