@@ -101,7 +101,8 @@ export function listItemIdsOfEntries(database, entryIds) {
     database,
     entryIds,
     list => `SELECT id FROM collection_items
-      WHERE entry_id IN (${list}) AND deleted_at IS NULL`,
+      WHERE entry_id IN (${list}) AND deleted_at IS NULL AND collection_id NOT IN (
+        SELECT id FROM collections WHERE deleted_at IS NOT NULL)`,
   );
 }
 

@@ -1,4 +1,8 @@
-import { buildPhotoReferences, listPhotosByOwner } from './photos';
+import {
+  buildPhotoReferences,
+  buildPhotoRemovals,
+  listPhotosByOwner,
+} from './photos';
 import {
   buildForIds,
   buildUpserts,
@@ -59,14 +63,22 @@ export function buildConflictDismissals(ids, nowMs) {
         SET title = '', body = '', deleted_at = ?, ${MARK_CHANGED} WHERE id IN (${list})`,
       [nowMs, nowMs],
     ),
-    ...buildPhotoReferences(ids.map(id => ({ id, photoIds: [] }))),
+    ...buildPhotoRemovals(ids),
   ];
 }
 
-export async function listConflictIdsUntil(database, timeMs) {
+/** Removes the conflicts kept since `timeMs` or earlier, on this device only. */
+export async function buildConflictPurge(database, timeMs) {
   const rows = await database.query(
     'SELECT id FROM entry_conflicts WHERE deleted_at IS NULL AND updated_at <= ?',
     [timeMs],
   );
-  return rows.map(({ id }) => id);
+  const ids = rows.map(({ id }) => id);
+  return [
+    ...buildForIds(
+      ids,
+      list => `DELETE FROM entry_conflicts WHERE id IN (${list})`,
+    ),
+    ...buildPhotoRemovals(ids),
+  ];
 }

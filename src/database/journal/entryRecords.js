@@ -1,5 +1,9 @@
 import groupBy from 'lodash/groupBy';
-import { buildPhotoReferences, listPhotosByOwner } from './photos';
+import {
+  buildPhotoReferences,
+  buildPhotoRemovals,
+  listPhotosByOwner,
+} from './photos';
 import { createSearchTerms } from './searchIndex';
 import { allocateSortKeys } from './sortKeyAllocation';
 import {
@@ -146,7 +150,7 @@ export function buildEntryErasure(ids) {
       list => `DELETE FROM entry_bodies WHERE entry_id IN (${list})`,
     ),
     ...buildTagRemoval(ids),
-    ...buildPhotoReferences(ids.map(id => ({ id, photoIds: [] }))),
+    ...buildPhotoRemovals(ids),
   ];
 }
 

@@ -34,13 +34,17 @@ export function buildPhotoInserts(photos) {
   );
 }
 
+export function buildPhotoRemovals(ownerIds) {
+  return buildForIds(
+    ownerIds,
+    list => `DELETE FROM photo_references WHERE owner_id IN (${list})`,
+  );
+}
+
 /** Replaces the photo list of each `{ id, photoIds }`. */
 export function buildPhotoReferences(owners) {
   return [
-    ...buildForIds(
-      owners.map(({ id }) => id),
-      list => `DELETE FROM photo_references WHERE owner_id IN (${list})`,
-    ),
+    ...buildPhotoRemovals(owners.map(({ id }) => id)),
     ...buildForRows(
       owners.flatMap(({ id, photoIds }) =>
         photoIds.map((photoId, position) => [id, position, photoId]),

@@ -14,7 +14,7 @@
  * or collections must go through `withReindex`.
  */
 import { parseQuery, tokenizeText } from '../../domain/journal/searchTerms';
-import { buildForIds, createPlaceholders } from './sql';
+import { buildForIds } from './sql';
 
 const LABELS = {
   all: '§e',
@@ -185,12 +185,22 @@ export function listIndexedTagCounts(database) {
   );
 }
 
-/** Lists `{ word, entryCount }` for indexed words of the given `lengths`. */
-export function listIndexedWords(database, { prefix, lengths }) {
+const SELECT_WORDS = `SELECT term AS word, documents AS entryCount
+  FROM entry_search_vocabulary WHERE col = '*'`;
+
+/** Lists `{ word, entryCount }` for the indexed words that start with `prefix`. */
+export function listWordsByPrefix(database, prefix, { minLength, maxLength }) {
   return database.query(
-    `SELECT term AS word, documents AS entryCount FROM entry_search_vocabulary
-    WHERE term >= ? AND term < ? AND col = '*' AND term NOT LIKE '§%'
-      AND CAST(length(term) AS TEXT) IN (${createPlaceholders(lengths)})`,
-    [prefix, `${prefix}\u{10ffff}`, ...lengths.map(String)],
+    `${SELECT_WORDS} AND term >= ? AND term < ?
+      AND length(term) BETWEEN CAST(? AS INTEGER) AND CAST(? AS INTEGER)`,
+    [prefix, `${prefix}\u{10ffff}`, minLength, maxLength],
+  );
+}
+
+/** Lists `{ word, entryCount }` for those of `words` that are indexed. */
+export function listKnownWords(database, words) {
+  return database.query(
+    words.map(() => `${SELECT_WORDS} AND term = ?`).join(' UNION ALL '),
+    words,
   );
 }

@@ -7,7 +7,7 @@ const MAX_LIST_LENGTH = 900;
 export const MARK_CHANGED =
   "updated_at = MAX(?, updated_at + 1), sync_state = 'pending'";
 
-export const createPlaceholders = values => values.map(() => '?').join(', ');
+const createPlaceholders = values => values.map(() => '?').join(', ');
 
 /**
  * Builds one `[sql, parameters]` for each chunk of `ids`. `createSql` receives

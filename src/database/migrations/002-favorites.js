@@ -33,7 +33,7 @@ export const FAVORITES_SCHEMA = [
     ON collection_items (collection_id, position, entry_id)`,
   'CREATE INDEX collection_items_by_entry ON collection_items (entry_id)',
   `CREATE VIEW visible_collection_items AS
-    SELECT collection_id, entry_id, items.position, sort_key, photo_count
+    SELECT collection_id, entry_id, items.position, sort_key
     FROM collection_items AS items
     CROSS JOIN favorites ON favorites.id = entry_id
     CROSS JOIN entries ON entries.id = entry_id

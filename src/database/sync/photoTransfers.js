@@ -52,6 +52,13 @@ export const buildUploadReset = () => [
   [],
 ];
 
+export const buildUploadOfEditedEntries = () => [
+  `UPDATE photos SET upload_state = 'pending' WHERE is_downloaded = 1 AND id IN (
+    SELECT photo_id FROM entries CROSS JOIN photo_references ON owner_id = entries.id
+    WHERE sync_state = 'pending' AND deleted_at IS NULL)`,
+  [],
+];
+
 export const buildUploadRetry = () => [
   "UPDATE photos SET upload_state = 'pending' WHERE upload_state = 'rejected'",
   [],

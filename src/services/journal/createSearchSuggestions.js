@@ -1,13 +1,16 @@
-import range from 'lodash/range';
 import {
   countMatchingEntries,
   listEntryKeys,
 } from '../../database/journal/entryQueries';
-import { listIndexedWords } from '../../database/journal/searchIndex';
+import {
+  listKnownWords,
+  listWordsByPrefix,
+} from '../../database/journal/searchIndex';
 import { foldText, parseQuery } from '../../domain/journal/searchTerms';
 import {
   findClosestWord,
   getMaxEditCount,
+  listFirstLetterVariants,
 } from '../../domain/journal/spelling';
 
 const RECENT_SEARCHES_SETTING = { key: 'recentSearches', defaultValue: [] };
@@ -32,17 +35,15 @@ export function createSearchSuggestions({ database, settings }) {
       return null;
     }
     const letters = [...word];
-    const lengths = range(
-      letters.length - maxEditCount,
-      letters.length + maxEditCount + 1,
-    );
-    const findWithPrefix = async prefix =>
-      findClosestWord(
-        word,
-        await listIndexedWords(database, { prefix, lengths }),
-      );
-    // The first letter is rarely the wrong one, and narrows the scan.
-    return (await findWithPrefix(letters[0])) ?? findWithPrefix('');
+    // Reading the whole vocabulary would read the whole index.
+    const candidates = await Promise.all([
+      listWordsByPrefix(database, letters[0], {
+        minLength: letters.length - maxEditCount,
+        maxLength: letters.length + maxEditCount,
+      }),
+      listKnownWords(database, listFirstLetterVariants(word)),
+    ]);
+    return findClosestWord(word, candidates.flat());
   }
 
   async function listUnknownWords(query) {

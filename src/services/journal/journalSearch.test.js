@@ -126,7 +126,9 @@ test.each([
   ['lighthuose', 'lighthouse'],
   ['kighthouse', 'lighthouse'],
   ['Old ligthouse', 'Old lighthouse'],
+  ['ighthouse', 'lighthouse'],
   ['odl', 'old'],
+  ['норе', 'море'],
   ['морк', 'море'],
 ])('corrects %j to %j', async (query, expectedQuery) => {
   const { journal } = await createTestServices();

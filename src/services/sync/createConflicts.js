@@ -1,7 +1,7 @@
 import { RETENTION_MS } from '../../constants/journal';
 import {
   buildConflictDismissals,
-  listConflictIdsUntil,
+  buildConflictPurge,
   listConflictRecords,
   listOpenConflicts,
 } from '../../database/journal/conflicts';
@@ -16,11 +16,10 @@ export function createConflicts(services) {
   const { database, syncClock, journal } = services;
   const writer = createJournalWriter(services);
 
-  const dismissConflicts = listIds =>
-    writer.commit(async nowMs => ({
-      statements: buildConflictDismissals(await listIds(nowMs), nowMs),
+  const dismissConflict = id =>
+    writer.commit(nowMs => ({
+      statements: buildConflictDismissals([id], nowMs),
     }));
-  const dismissConflict = id => dismissConflicts(() => [id]);
 
   return {
     async listConflicts(entryId) {
@@ -59,8 +58,8 @@ export function createConflicts(services) {
     dismissConflict,
 
     purgeExpiredConflicts: () =>
-      dismissConflicts(nowMs =>
-        listConflictIdsUntil(database, nowMs - RETENTION_MS),
-      ),
+      writer.commit(async nowMs => ({
+        statements: await buildConflictPurge(database, nowMs - RETENTION_MS),
+      })),
   };
 }

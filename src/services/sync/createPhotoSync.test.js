@@ -100,6 +100,24 @@ test('a refused photo and a lost file do not block the others', async () => {
   expect((await second.journal.getEntry(id)).photos[0].state).toBe('ready');
 });
 
+test('an edit that brings back a purged entry also brings back its photo', async () => {
+  const { first, second } = await launchDevicePair(server);
+  const { id, photos } = await saveEntryWithPhotos(first, 1);
+  await syncDevices(first, second);
+  setOnline(false, first);
+  await second.journal.deleteEntries({ entryIds: [id] });
+  await second.journal.eraseEntries([id]);
+  await second.sync.syncNow();
+  await server.purge(31);
+
+  first.platform.clock.advance(2 * 86_400_000);
+  await first.journal.saveEntry({ id, title: 'Edited' });
+  await syncDevices(first, second);
+  await second.sync.downloadMissingPhotos();
+
+  expect((await second.journal.getEntry(id)).photos).toEqual(photos);
+});
+
 test('a visible photo downloads first', async () => {
   const { second, photos, restoreNetwork } = await launchPairWithoutDownloads();
   setOnline(false, second);

@@ -101,6 +101,7 @@ export function createRecordSync({
       if (replica.getCheckpoint().ownerId === null) {
         await replica.reset(account.getAccount().id);
       }
+      await replica.requeueStalePhotos();
       try {
         await exchangeAll(shouldContinue);
       } catch (error) {

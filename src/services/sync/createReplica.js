@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import sum from 'lodash/sum';
 import takeWhile from 'lodash/takeWhile';
 import {
@@ -10,6 +11,7 @@ import {
 } from '../../database/sync/checkpoint';
 import { createTableStore } from '../../database/sync/createTableStore';
 import {
+  buildUploadOfEditedEntries,
   buildUploadReset,
   buildUploadRetry,
 } from '../../database/sync/photoTransfers';
@@ -126,6 +128,22 @@ export async function createReplica({ platform, database, settings, changes }) {
         );
         publishTopics(['journal']);
       }),
+
+    /**
+     * After a long time offline, a pending edit may bring back an entry whose
+     * photos the server has purged, so those are uploaded again.
+     */
+    async requeueStalePhotos() {
+      const { lastSyncedAt } = checkpoint;
+      if (
+        lastSyncedAt &&
+        platform.clock.now() - lastSyncedAt > millisecondsInDay
+      ) {
+        await database.runExclusive(() =>
+          commit([buildUploadOfEditedEntries()]),
+        );
+      }
+    },
 
     retryRejected: () =>
       database.runExclusive(() =>
