@@ -1,5 +1,5 @@
 export async function enterPin(page, pin) {
-  await page.getByRole('img', { name: '0 digits entered' }).waitFor();
+  await page.getByRole('group', { name: '0 digits entered' }).waitFor();
   for (const digit of pin) {
     await page.getByRole('button', { name: digit, exact: true }).click();
   }

@@ -13,7 +13,7 @@ export function PinDots({ ref, dotCount, filledCount, onTextChange }) {
   return (
     <View
       accessible
-      role="img"
+      role="group"
       aria-label={t('lock.digitCount', { count: filledCount })}
       style={{ pointerEvents: 'none' }}
     >
