@@ -43,7 +43,7 @@ test('journal search and filters', async ({ openApp, page, capture }) => {
   await journal.getButton('Clear all filters').click();
   await journal.searchField.click();
   await capture('journal-recent-searches');
-  await journal.showView('List');
+  await journal.searchField.press('Enter');
 
   await journal.getButton('Tag').click();
   await journal.toggleOption('Walks');
@@ -72,6 +72,9 @@ test('selection, tags and recently deleted', async ({
   await capture('journal-selection');
   await page.getByRole('toolbar').getByRole('button', { name: 'Tag' }).click();
   await capture('journal-selection-tag');
+  await page.keyboard.press('Escape');
+  await journal.getButton('Collection').click();
+  await capture('journal-selection-collection');
   await page.keyboard.press('Escape');
   await journal.getButton('Delete').click();
   await capture('journal-selection-undo');
@@ -123,6 +126,11 @@ test('empty, unusual and failed states', async ({ openApp, page, capture }) => {
     ]);
   });
   await capture('journal-long-and-untitled');
+  await device.run(({ services }) => {
+    services.sync.isEnabled = () => true;
+    services.changes.publish('sync', { source: 'device' });
+  });
+  await capture('journal-sync-pending');
   await page.getByRole('button', { name: /^On this day/ }).click();
   await capture('journal-on-this-day');
   await journal.getButton('Close').click();

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { formatEntryDate } from '../domain/journal/entryDate';
 import { formatMonth, shiftMonth } from '../domain/journal/months';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -58,6 +59,7 @@ export function MonthCalendar({
   renderDay,
 }) {
   const { t } = useTranslation();
+  const titlePattern = useIsNarrowScreen() ? 'MMM yyyy' : 'MMMM yyyy';
   const Title = onTitlePress ? Touchable : View;
 
   return (
@@ -68,7 +70,7 @@ export function MonthCalendar({
           onPress={onTitlePress}
         >
           <AppText variant="heading" className="shrink">
-            {formatMonth(month)}
+            {formatMonth(month, titlePattern)}
           </AppText>
           {onTitlePress && (
             <Icon icon={faCaretDown} size={12} color="textMuted" />

@@ -1,9 +1,10 @@
 import { faQuoteLeft } from '@fortawesome/free-solid-svg-icons/faQuoteLeft';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { formatEntryDate } from '../../domain/journal/entryDate';
 import { useFavoriteToggle } from '../../hooks/journal/useFavoriteToggle';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useServiceValue } from '../../hooks/useServiceValue';
 import { getEntryTitle } from '../../localization/getEntryTitle';
 import { AppText } from '../AppText';
@@ -18,7 +19,6 @@ import { HeartButton } from './HeartButton';
 import { HighlightedText } from './HighlightedText';
 import { PhotoImage } from './PhotoImage';
 
-const NARROW_SCREEN_WIDTH = 360;
 const LAYOUTS = {
   regular: { photoSize: { width: 80, height: 92 }, maxTagTextLength: 20 },
   narrow: { photoSize: { width: 60, height: 92 }, maxTagTextLength: 10 },
@@ -108,13 +108,14 @@ export const EntryCard = memo(function EntryCardContent({
   onLongPress,
 }) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   const { isFavorite, toggleFavorite } = useFavoriteToggle(entry);
   const isSyncEnabled = useServiceValue(({ sync }) => sync.isEnabled());
   const syncState = isSyncEnabled ? entry.syncState : null;
   const isSelectable = isSelected !== undefined;
-  const { photoSize, maxTagTextLength } =
-    width < NARROW_SCREEN_WIDTH ? LAYOUTS.narrow : LAYOUTS.regular;
+  const { photoSize, maxTagTextLength } = isNarrow
+    ? LAYOUTS.narrow
+    : LAYOUTS.regular;
   const pressHandlers = {
     onPress: () => onPress(entry),
     onLongPress: onLongPress && (() => onLongPress(entry)),

@@ -1,7 +1,7 @@
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -21,6 +21,10 @@ import { LoadError } from './LoadError';
 import { NoResults } from './NoResults';
 import { ResultList } from './ResultList';
 import { useEntryRenderer } from './useEntryRenderer';
+
+// On a short screen the month fills the view and hides the day's entries.
+const SHORT_SCREEN_HEIGHT = 700;
+const DAY_SCROLL_OFFSET = 210;
 
 function EmptyDay({ isToday, isFiltered, onWrite }) {
   const { t } = useTranslation();
@@ -69,6 +73,19 @@ export function CalendarView({
   );
   const renderEntry = useEntryRenderer(selection, onOpenEntry);
 
+  const listRef = useRef(null);
+  const { height } = useWindowDimensions();
+
+  function chooseDay(nextDay) {
+    setChosenDay(nextDay);
+    if (height < SHORT_SCREEN_HEIGHT) {
+      listRef.current.scrollToOffset({
+        offset: DAY_SCROLL_OFFSET,
+        animated: true,
+      });
+    }
+  }
+
   function showToday() {
     setChosenDay(today);
     if (month !== getEntryMonth(today)) {
@@ -103,7 +120,7 @@ export function CalendarView({
               today={today}
               summary={summariesByDay[date]}
               isSelected={date === day}
-              onPress={setChosenDay}
+              onPress={chooseDay}
             />
           )}
         />
@@ -136,6 +153,7 @@ export function CalendarView({
 
   return (
     <ResultList
+      ref={listRef}
       data={summary ? dayEntries.entries : []}
       renderItem={({ item }) => renderEntry(item)}
       onEndReached={dayEntries.loadMore}

@@ -1,6 +1,7 @@
 import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { faHeart } from '@fortawesome/free-solid-svg-icons/faHeart';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
@@ -28,10 +29,16 @@ export function FilterBar({ filter, onChange, onToggle, onOpenSheet }) {
   const { t } = useTranslation();
   const { data: tags = [] } = useTags();
   const selectedTags = tags.filter(tag => filter.tagIds.includes(tag.id));
+  const scrollRef = useRef(null);
+
+  useEffect(() => {
+    scrollRef.current.scrollTo({ x: 0 });
+  }, [filter.tagIds, filter.moods, filter.month]);
 
   return (
     <View>
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

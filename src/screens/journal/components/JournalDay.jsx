@@ -44,7 +44,7 @@ export function JournalDay({ day, summary, today, isSelected, onPress }) {
   const { t } = useTranslation();
   const isToday = day === today;
   const isFuture = day > today;
-  const filledClass = summary ? 'bg-surface-muted' : 'bg-background';
+  const filledClass = summary ? 'bg-surface-muted' : 'bg-surface-muted/30';
 
   return (
     <Touchable

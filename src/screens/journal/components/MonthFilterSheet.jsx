@@ -44,7 +44,7 @@ function MonthTile({ month, entryCount, isSelected, onPress }) {
       role="checkbox"
       aria-checked={isSelected}
       aria-label={t('filters.option', { name: formatMonth(month), entries })}
-      className={`min-h-16 flex-1 items-center justify-center rounded-input px-1 py-2 ${tileStyle.className}`}
+      className={`min-h-16 grow items-center justify-center rounded-input px-1 py-2 ${tileStyle.className}`}
       style={tileStyle === TILE_STYLES.filled ? elevation.card : undefined}
       onPress={onPress}
     >
@@ -110,15 +110,16 @@ function YearGrid({ filter, countsByMonth, onChange }) {
       {chunk(months, COLUMN_COUNT).map(rowMonths => (
         <View key={rowMonths[0]} className="flex-row gap-2.5">
           {rowMonths.map(month => (
-            <MonthTile
-              key={month}
-              month={month}
-              entryCount={getEntryCount(month)}
-              isSelected={month === filter.month}
-              onPress={() =>
-                onChange({ month: month === filter.month ? null : month })
-              }
-            />
+            <View key={month} className="flex-1">
+              <MonthTile
+                month={month}
+                entryCount={getEntryCount(month)}
+                isSelected={month === filter.month}
+                onPress={() =>
+                  onChange({ month: month === filter.month ? null : month })
+                }
+              />
+            </View>
           ))}
         </View>
       ))}

@@ -53,7 +53,12 @@ export function OnThisDay({ isHidden, onOpenEntry }) {
               {getEntryTitle(firstEntry)}
             </AppText>
             {otherEntries.length > 0 && (
-              <AppText variant="caption" weight="semibold" color="info">
+              <AppText
+                variant="caption"
+                weight="semibold"
+                color="info"
+                className="shrink-0"
+              >
                 {t('onThisDay.otherCount', { count: otherEntries.length })}
               </AppText>
             )}

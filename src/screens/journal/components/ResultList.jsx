@@ -9,14 +9,15 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 const getRowKey = row => row.id;
 
 /** The list under each view. It returns to the top when `resetKey` changes. */
-export function ResultList({ resetKey, ...listProps }) {
-  const listRef = useRef(null);
+export function ResultList({ ref, resetKey, ...listProps }) {
+  const ownRef = useRef(null);
+  const listRef = ref ?? ownRef;
   const paddingBottom = useListBottomPadding();
   useScrollToTop(listRef);
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [resetKey]);
+  }, [listRef, resetKey]);
 
   return (
     <FlashList

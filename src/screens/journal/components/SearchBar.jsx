@@ -3,10 +3,11 @@ import { faImage } from '@fortawesome/free-solid-svg-icons/faImage';
 import { faListUl } from '@fortawesome/free-solid-svg-icons/faListUl';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { SearchField } from '../../../components/SearchField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useRecentSearches } from '../../../hooks/journal/useRecentSearches';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { RecentSearches } from './RecentSearches';
 
 const VIEW_ICONS = {
@@ -14,15 +15,17 @@ const VIEW_ICONS = {
   calendar: faCalendarDays,
   photos: faImage,
 };
-const LONG_PLACEHOLDER_MIN_WIDTH = 370;
 
 /** The search field, the view switch, and recent searches while typing. */
 export function SearchBar({ searchText, onSearch, view, onViewChange }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   const { recentSearches, addRecentSearch, clearRecentSearches } =
     useRecentSearches();
+  // Typing outlasts focus, so that a tap on a recent search still lands on it.
   const [isTyping, setIsTyping] = useState(false);
+  const [isFocused, setIsFocused] = useState(false);
+  const isFieldExpanded = isNarrow && isTyping && isFocused;
 
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidHide', () =>
@@ -44,30 +47,32 @@ export function SearchBar({ searchText, onSearch, view, onViewChange }) {
         <SearchField
           className="flex-1"
           label={t('journal.search')}
-          placeholder={t(
-            width / fontScale < LONG_PLACEHOLDER_MIN_WIDTH
-              ? 'journal.searchShort'
-              : 'journal.search',
-          )}
+          placeholder={t(isNarrow ? 'journal.searchShort' : 'journal.search')}
           value={searchText}
           onChangeText={onSearch}
-          onFocus={() => setIsTyping(true)}
+          onFocus={() => {
+            setIsTyping(true);
+            setIsFocused(true);
+          }}
+          onBlur={() => setIsFocused(false)}
           onSubmitEditing={() => submitSearch(searchText)}
         />
-        <SegmentedControl
-          label={t('journal.views.label')}
-          value={view}
-          options={Object.entries(VIEW_ICONS).map(([value, icon]) => ({
-            value,
-            icon,
-            label: t(`journal.views.${value}`),
-          }))}
-          onChange={nextView => {
-            setIsTyping(false);
-            Keyboard.dismiss();
-            onViewChange(nextView);
-          }}
-        />
+        {!isFieldExpanded && (
+          <SegmentedControl
+            label={t('journal.views.label')}
+            value={view}
+            options={Object.entries(VIEW_ICONS).map(([value, icon]) => ({
+              value,
+              icon,
+              label: t(`journal.views.${value}`),
+            }))}
+            onChange={nextView => {
+              setIsTyping(false);
+              Keyboard.dismiss();
+              onViewChange(nextView);
+            }}
+          />
+        )}
       </View>
       {isTyping && searchText === '' && recentSearches.length > 0 && (
         <RecentSearches

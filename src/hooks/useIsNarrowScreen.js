@@ -1,0 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+
+const NARROW_SCREEN_WIDTH = 360;
+
+/** Whether a line holds little text: on a small phone, or with large type. */
+export function useIsNarrowScreen() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < NARROW_SCREEN_WIDTH;
+}
