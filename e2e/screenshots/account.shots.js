@@ -156,4 +156,7 @@ test('account', async ({ openSignedInApp, server, page, capture }) => {
   await capture('account-expired');
   await showSyncStatus(device, { state: 'needsConsent' });
   await capture('account-consent');
+  await answerDialog(page, 'Keep sync off');
+  await device.run(({ services }) => services.account.signOut());
+  await capture('account-signed-out');
 });
