@@ -62,6 +62,63 @@ test('remembers the welcome, name, theme and waves after a restart', async ({
   await expect(page.getByRole('radio', { name: 'Sunset' })).toBeChecked();
 });
 
+test('leads from Welcome to sign-in, and back to the island', async ({
+  openApp,
+  page,
+}) => {
+  await openApp({ showsWelcome: true });
+
+  await getButton(page, 'I already have an account').click();
+  await expect(page.getByRole('textbox', { name: /email/i })).toBeVisible();
+  await page.getByRole('button', { name: /^(Back|Close)$/ }).click();
+
+  await expect(getButton(page, 'Plant your first seed')).toBeVisible();
+});
+
+test('opens the Paywall from the preview of a Pro theme', async ({
+  openApp,
+  page,
+}) => {
+  await openApp();
+  await getButton(page, 'Themes').click();
+  await page.getByRole('radio', { name: 'Autumn' }).click();
+
+  await getButton(page, 'Unlock with Pro').click();
+
+  await expect(page.getByRole('button', { name: /Restore/ })).toBeVisible();
+});
+
+test('leads from an empty slot to Focus when no seed is left', async ({
+  openApp,
+  page,
+}) => {
+  const app = await openApp();
+  await plantSeeds(app, ['agave', 'agave', 'agave']);
+  await app.openTab('Garden');
+
+  await getButton(page, 'Spot 4: empty').click();
+  await getButton(page, 'Go to Focus').click();
+
+  await expect(getButton(page, 'Start')).toBeVisible();
+});
+
+test('deletes a kept postcard after confirmation', async ({
+  openApp,
+  page,
+}) => {
+  await openApp();
+  await getButton(page, 'Postcard').click();
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Saved to your photos.')).toBeVisible();
+  await getButton(page, 'Your postcards').click();
+
+  await page.getByRole('button', { name: /Greetings from my island/ }).click();
+  await getButton(page, 'Delete postcard').click();
+  await getButton(page, 'Delete').click();
+
+  await expect(page.getByText('No postcards yet')).toBeVisible();
+});
+
 test('swaps two plants by dragging', async ({ openApp, page }) => {
   const app = await openApp();
   await plantSeeds(app, { 0: 'agave', 6: 'hibiscus' });

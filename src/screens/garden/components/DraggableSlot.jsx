@@ -30,14 +30,17 @@ export function DraggableSlot({
   const cellSize = useSharedValue({ width: 1, height: 1 });
   const offset = useSharedValue(ORIGIN);
   const isDragging = useSharedValue(false);
-  const wasDragged = useSharedValue(false);
 
   // A dropped tile rests on its target until the stored slots arrive.
   useLayoutEffect(() => offset.set(ORIGIN), [offset, plant?.id]);
 
-  // The release that ends a drag is not also a tap.
+  // Deferred, so that the release that ends a drag is not also a tap.
+  function finishDrag() {
+    setTimeout(() => isDragging.set(false));
+  }
+
   function pressTile() {
-    if (!wasDragged.get()) {
+    if (!isDragging.get()) {
       onPress();
     }
   }
@@ -53,7 +56,6 @@ export function DraggableSlot({
     minDistance: MIN_DRAG_DISTANCE,
     onActivate: () => {
       isDragging.set(true);
-      wasDragged.set(true);
     },
     onUpdate: event => {
       offset.set({ x: event.translationX, y: event.translationY });
@@ -61,7 +63,7 @@ export function DraggableSlot({
     },
     onDeactivate: event => {
       const target = getDropTarget(slot, event, cellSize.get());
-      isDragging.set(false);
+      scheduleOnRN(finishDrag);
       hoveredSlot.set(null);
       if (event.canceled || target === null || target.slot === slot) {
         offset.set(withTiming(ORIGIN, SETTLE));
@@ -109,7 +111,6 @@ export function DraggableSlot({
             aria-checked={isSelected}
             // A dragged tile stays opaque instead of dimming as a pressed one.
             style={{ opacity: 1 }}
-            onPressIn={() => wasDragged.set(false)}
             onPress={pressTile}
           />
         </Animated.View>
