@@ -13,16 +13,15 @@ async function renderPostcardScreen() {
 }
 
 test('keeps one postcard after both Save and Share', async () => {
-  const { platform } = await renderPostcardScreen();
+  const { platform, postcards } = await renderPostcardScreen();
 
   await pressButton('Save');
   await screen.findByText('Saved to your photos.');
   await pressButton('Share');
   await pressButton('Your postcards');
+  await pressButton(/Greetings from my island/);
 
-  expect(
-    await screen.findAllByLabelText(/Greetings from my island/),
-  ).toHaveLength(1);
+  expect(await postcards.listPostcards()).toHaveLength(1);
   expect(platform.photoLibrary.savedImages).toHaveLength(1);
   expect(platform.share.sharedItems).toHaveLength(1);
 });
