@@ -1,4 +1,3 @@
-import { faCaretDown } from '@fortawesome/free-solid-svg-icons/faCaretDown';
 import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { createContext, useContext } from 'react';
@@ -9,9 +8,7 @@ import { formatEntryDate } from '../domain/journal/entryDate';
 import { formatMonth, shiftMonth } from '../domain/journal/months';
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { Touchable } from './Touchable';
 
 const MONDAY = 1;
 // 1 January 2024 was a Monday.
@@ -54,28 +51,18 @@ export function MonthCalendar({
   month,
   maxMonth,
   onMonthChange,
-  onTitlePress,
   headerAction,
   renderDay,
 }) {
   const { t } = useTranslation();
   const titlePattern = useIsNarrowScreen() ? 'MMM yyyy' : 'MMMM yyyy';
-  const Title = onTitlePress ? Touchable : View;
 
   return (
     <View>
       <View className="flex-row items-center">
-        <Title
-          className="min-h-11 flex-1 flex-row items-center gap-1.5 px-1.5"
-          onPress={onTitlePress}
-        >
-          <AppText variant="heading" className="shrink">
-            {formatMonth(month, titlePattern)}
-          </AppText>
-          {onTitlePress && (
-            <Icon icon={faCaretDown} size={12} color="textMuted" />
-          )}
-        </Title>
+        <AppText variant="heading" className="flex-1 px-1.5">
+          {formatMonth(month, titlePattern)}
+        </AppText>
         {headerAction}
         <IconButton
           icon={faChevronLeft}
