@@ -1,0 +1,71 @@
+import { escapeText } from 'entities';
+import { NodeHtmlMarkdown } from 'node-html-markdown';
+import { stringify } from 'yaml';
+import { removeUnansweredPrompts } from '../journal/sections';
+
+const FRONT_MATTER_OPTIONS = {
+  // Quoting keeps a title such as `no` or `12:30` a string in YAML 1.1 too.
+  defaultStringType: 'QUOTE_DOUBLE',
+  defaultKeyType: 'PLAIN',
+  doubleQuotedAsJSON: true,
+};
+
+const isLineBreak = node => !node || node.tagName === 'BR';
+
+/** Markdown ignores emphasis delimiters that touch a word or other emphasis. */
+function canUseDelimiters(node) {
+  const siblings = node.parentNode.childNodes;
+  const index = siblings.indexOf(node);
+  const [previous, next] = [siblings[index - 1], siblings[index + 1]];
+  return (
+    (isLineBreak(previous) || (!previous.tagName && / $/.test(previous.text))) &&
+    (isLineBreak(next) || (!next.tagName && /^[ .,;:!?]/.test(next.text)))
+  );
+}
+
+function translateEmphasis({ node, base }) {
+  if (node.text.trim() === '') {
+    return { postprocess: undefined };
+  }
+  const name = node.tagName.toLowerCase();
+  return canUseDelimiters(node)
+    ? base
+    : { prefix: `<${name}>`, postfix: `</${name}>`, postprocess: undefined };
+}
+
+// The library's default escapes leave `<`, `&`, `#` and `1)` active.
+const converter = new NodeHtmlMarkdown(
+  {
+    bulletMarker: '-',
+    maxConsecutiveNewlines: 2,
+    globalEscape: [/[\\`*_~[\]<>#|$]|&(?! )/g, '\\$&'],
+    lineStartEscape: [/^( ?)(?:([-+=])|(\d+)([.)])(?= |$))/, '$1$3\\$2$4'],
+  },
+  { 'b,i': translateEmphasis },
+);
+
+function buildFrontMatter(entry) {
+  const fields = {
+    id: entry.id,
+    title: entry.title,
+    date: entry.createdAt,
+    mood: entry.mood,
+    tags: entry.tags.map(tag => tag.name),
+    favorite: entry.favorite,
+    note: entry.note,
+    collections: entry.collectionNames,
+    template: entry.templateId,
+  };
+  return `---\n${stringify(fields, FRONT_MATTER_OPTIONS)}---`;
+}
+
+/** `photoLinks` are paths relative to the entry's file. */
+export function buildMarkdownEntry(entry, photoLinks) {
+  const blocks = [
+    buildFrontMatter(entry),
+    entry.title && converter.translate(`<h1>${escapeText(entry.title)}</h1>`),
+    converter.translate(removeUnansweredPrompts(entry.body)).trim(),
+    ...photoLinks.map(link => `![](${link})`),
+  ];
+  return `${blocks.filter(Boolean).join('\n\n')}\n`;
+}
