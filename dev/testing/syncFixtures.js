@@ -1,3 +1,5 @@
+import { waitUntil } from './waitUntil';
+
 /** Two Pro devices of one new account, both synced. */
 export async function launchDevicePair(server) {
   const first = await server.launchDevice({ isPro: true });
@@ -42,3 +44,12 @@ export async function dropResponse(sendRequest) {
   await response.arrayBuffer();
   throw new TypeError('Network request failed');
 }
+
+export const createErrorResponder = (status, code) => async () =>
+  Response.json({ code, message: code }, { status });
+
+export const waitForState = (device, state) =>
+  waitUntil(async () => (await device.sync.getStatus()).state === state);
+
+export const waitForEntry = (device, id) =>
+  waitUntil(() => device.journal.getEntry(id));
