@@ -15,7 +15,7 @@ type resolution struct {
 	status Status
 	// row is the record's state afterwards. It is the stored record itself if nothing changes.
 	row *record
-	// conflict preserves entry text that row does not hold.
+	// conflict preserves entry text or photos that row does not hold.
 	conflict *record
 }
 
@@ -92,7 +92,7 @@ func buildTombstone(content *record, updatedAt int64, now time.Time) *record {
 	return tombstone
 }
 
-// buildConflict returns an entryConflict that holds the text of displaced, or nil if kept has the same text.
+// buildConflict returns an entryConflict that holds the content of displaced, or nil if kept has all of it.
 func buildConflict(displaced, kept *record, now time.Time) (*record, error) {
 	displacedContent, err := parseEntryContent(displaced.Payload)
 	if err != nil {
@@ -102,7 +102,7 @@ func buildConflict(displaced, kept *record, now time.Time) (*record, error) {
 	if err != nil {
 		return nil, fmt.Errorf("parse kept version of entry %s: %w", kept.ID, err)
 	}
-	if displacedContent.Title == keptContent.Title && displacedContent.Body == keptContent.Body {
+	if keptContent.contains(displacedContent) {
 		return nil, nil //nolint:nilnil // No conflict is a regular outcome.
 	}
 

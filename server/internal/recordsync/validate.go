@@ -1,15 +1,11 @@
 package recordsync
 
 import (
-	"regexp"
 	"slices"
 	"strings"
 	"time"
 	"unicode"
 	"unicode/utf8"
-
-	"github.com/go-json-experiment/json"
-	"github.com/go-json-experiment/json/jsontext"
 )
 
 const (
@@ -17,39 +13,6 @@ const (
 	maxPayloadBytes = 1 << 20
 	maxClockLead    = 5 * time.Minute
 )
-
-var photoIDPattern = regexp.MustCompile(`^[A-Za-z0-9_-]{1,100}$`)
-
-// entryContent is the part of an entry or conflict payload that the server reads.
-type entryContent struct {
-	Title      string       `json:"title"`
-	Body       string       `json:"body"`
-	TemplateID *string      `json:"templateId"`
-	Photos     []entryPhoto `json:"photos"`
-}
-
-type entryPhoto struct {
-	ID     string  `json:"id"`
-	Width  float64 `json:"width"`
-	Height float64 `json:"height"`
-}
-
-func parseEntryContent(payload jsontext.Value) (entryContent, error) {
-	var content entryContent
-	err := json.Unmarshal(payload, &content, jsonOptions)
-	return content, err
-}
-
-// listPhotoIDs omits any ID that the upload route would refuse, since no photo can have it.
-func (c entryContent) listPhotoIDs() []string {
-	var photoIDs []string
-	for _, photo := range c.Photos {
-		if photoIDPattern.MatchString(photo.ID) {
-			photoIDs = append(photoIDs, photo.ID)
-		}
-	}
-	return photoIDs
-}
 
 func isValidID(id string) bool {
 	return id != "" && utf8.RuneCountInString(id) <= maxIDLength && !strings.ContainsFunc(id, unicode.IsControl)
