@@ -49,11 +49,12 @@ func (s *Service) Send(ctx context.Context, draft Draft) (Letter, error) {
 	var sent Letter
 	var isRetry bool
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		err := account.LockUsers(tx, draft.SenderID, draft.RecipientID)
-		if err != nil {
+		if err := account.LockUsers(tx, draft.SenderID, draft.RecipientID); err != nil {
 			return err
 		}
-		if sent, isRetry, err = findLetter(tx, draft.SenderID, draft.ID); err != nil || isRetry {
+		existing, exists, err := findLetter(tx, draft.SenderID, draft.ID)
+		if err != nil || exists && !existing.IsReceived {
+			sent, isRetry = existing, true
 			return err
 		}
 		if err := storeCopies(tx, draft, s.Now()); err != nil {
@@ -62,12 +63,10 @@ func (s *Service) Send(ctx context.Context, draft Draft) (Letter, error) {
 		sent, _, err = findLetter(tx, draft.SenderID, draft.ID)
 		return err
 	})
-	switch {
-	case err != nil:
+	if err != nil {
 		return Letter{}, fmt.Errorf("send letter %s from user %s: %w", draft.ID, draft.SenderID, err)
-	case sent.IsReceived:
-		return Letter{}, apperror.New(apperror.InvalidRequest, "id %s belongs to a received letter", draft.ID)
-	case !isRetry:
+	}
+	if !isRetry {
 		s.Jobs.EnqueueOrLog(ctx, job.DeliverLetter, draft.ID.String())
 	}
 	return sent, nil
@@ -81,14 +80,8 @@ func storeCopies(tx *gorm.DB, draft Draft, now time.Time) error {
 	if !relation.IsFriend || relation.HasBlocked {
 		return apperror.New(apperror.NotFriends, "user %s is not an active friend", draft.RecipientID)
 	}
-	if draft.PostcardID != nil {
-		exists, err := media.HasImage(tx, media.Reference{UserID: draft.SenderID, Kind: media.Postcard, ID: *draft.PostcardID})
-		if err != nil {
-			return err
-		}
-		if !exists {
-			return apperror.New(apperror.PostcardNotFound, "postcard %s is not uploaded", *draft.PostcardID)
-		}
+	if err := validateIDs(tx, draft); err != nil {
+		return err
 	}
 
 	copies := []Letter{{UserID: draft.SenderID, CorrespondentID: draft.RecipientID}}
@@ -103,6 +96,25 @@ func storeCopies(tx *gorm.DB, draft Draft, now time.Time) error {
 		}
 	}
 	return tx.Create(&copies).Error
+}
+
+// validateIDs requires an unused letter ID, and a postcard ID that the sender has uploaded.
+func validateIDs(tx *gorm.DB, draft Draft) error {
+	var copyCount int64
+	if err := tx.Model(&Letter{}).Where("id = ?", draft.ID).Count(&copyCount).Error; err != nil {
+		return err
+	}
+	if copyCount > 0 {
+		return apperror.New(apperror.InvalidRequest, "id %s belongs to another letter", draft.ID)
+	}
+	if draft.PostcardID == nil {
+		return nil
+	}
+	exists, err := media.HasImage(tx, media.Reference{UserID: draft.SenderID, Kind: media.Postcard, ID: *draft.PostcardID})
+	if err == nil && !exists {
+		return apperror.New(apperror.PostcardNotFound, "postcard %s is not uploaded", *draft.PostcardID)
+	}
+	return err
 }
 
 // Deliver is the handler of job.DeliverLetter. It tells the open apps of each copy's owner to fetch it.
