@@ -7,17 +7,13 @@ import (
 	"errors"
 	"fmt"
 	"io"
-	"strings"
 
 	"github.com/aws/aws-sdk-go-v2/aws"
 	awsconfig "github.com/aws/aws-sdk-go-v2/config"
 	"github.com/aws/aws-sdk-go-v2/credentials"
 	"github.com/aws/aws-sdk-go-v2/service/s3"
 	"github.com/aws/aws-sdk-go-v2/service/s3/types"
-	"golang.org/x/sync/errgroup"
 )
-
-const maxConcurrentDeletes = 16
 
 // ErrNotFound means that no object has the requested key.
 var ErrNotFound = errors.New("object not found")
@@ -112,34 +108,4 @@ func (s *Store) Delete(ctx context.Context, key string) error {
 		return fmt.Errorf("delete object %q: %w", key, err)
 	}
 	return nil
-}
-
-// DeletePrefix removes every object whose key starts with prefix. The prefix
-// must end in "/", so that it cannot match the whole bucket or a longer ID.
-func (s *Store) DeletePrefix(ctx context.Context, prefix string) error {
-	if !strings.HasSuffix(prefix, "/") {
-		return fmt.Errorf("prefix %q does not end in a slash", prefix)
-	}
-	paginator := s3.NewListObjectsV2Paginator(s.client, &s3.ListObjectsV2Input{Bucket: &s.bucket, Prefix: &prefix})
-	for paginator.HasMorePages() {
-		page, err := paginator.NextPage(ctx)
-		if err != nil {
-			return fmt.Errorf("list objects with prefix %q: %w", prefix, err)
-		}
-		if err := s.deleteObjects(ctx, page.Contents); err != nil {
-			return err
-		}
-	}
-	return nil
-}
-
-// deleteObjects avoids the batch operation, which always sends a checksum that
-// not every S3-compatible server accepts.
-func (s *Store) deleteObjects(ctx context.Context, objects []types.Object) error {
-	group, groupContext := errgroup.WithContext(ctx)
-	group.SetLimit(maxConcurrentDeletes)
-	for _, object := range objects {
-		group.Go(func() error { return s.Delete(groupContext, aws.ToString(object.Key)) })
-	}
-	return group.Wait()
 }
