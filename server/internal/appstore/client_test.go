@@ -35,7 +35,7 @@ func TestVerifyReturnsActiveSubscription(t *testing.T) {
 	subscription, err := store.client.Verify(t.Context(), store.signer.signTransaction(t, nil))
 
 	require.NoError(t, err)
-	assert.Equal(t, purchase.Subscription{ //nolint:gosec // G101: AccountToken is a user ID.
+	assert.Equal(t, purchase.Subscription{
 		Store: purchase.AppStore, ID: "1000", ProductID: "pro_monthly", Active: true,
 		ExpiresAt: futureDate, AccountToken: "7e3fb20b-4cdb-47cc-936d-99d65f608138",
 	}, subscription)

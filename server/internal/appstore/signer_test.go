@@ -83,7 +83,7 @@ func (s signer) signPayload(tb testing.TB, fields ...jwt.MapClaims) string {
 
 func (s signer) signTransaction(tb testing.TB, overrides jwt.MapClaims) string {
 	tb.Helper()
-	return s.signPayload(tb, jwt.MapClaims{ //nolint:gosec // G101: appAccountToken is a user ID.
+	return s.signPayload(tb, jwt.MapClaims{
 		"bundleId": "test.tideleaf", "environment": "Production", "productId": "pro_monthly",
 		"originalTransactionId": "1000", "transactionId": "1001",
 		"expiresDate": futureDate.UnixMilli(), "appAccountToken": "7E3FB20B-4CDB-47CC-936D-99D65F608138",

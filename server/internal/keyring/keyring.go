@@ -45,7 +45,7 @@ func (k *Keyring) Encrypt(plaintext string) []byte {
 	if plaintext == "" {
 		return nil
 	}
-	return k.aead.Seal(nil, nil, []byte(plaintext), nil)
+	return k.aead.Seal(nil, nil, []byte(plaintext), nil) //nolint:gosec // This AEAD generates the nonce itself.
 }
 
 // Decrypt reverses Encrypt for a non-empty plaintext.
