@@ -67,7 +67,7 @@ func (i *Instance) SetPro(ctx context.Context, userID uuid.UUID, isPro bool) err
 		return err
 	}
 	for _, subscription := range subscriptions {
-		if err := i.StandIns.Purchases.Renew(subscription.PurchaseID, expiresAt); err != nil {
+		if err := i.standIns.Purchases.Renew(subscription.PurchaseID, expiresAt); err != nil {
 			return err
 		}
 		if err := i.Entitlements.RecheckSubscription(ctx, subscription.ID.String()); err != nil {

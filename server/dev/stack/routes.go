@@ -40,7 +40,7 @@ func (i *Instance) newRouter() http.Handler {
 func (i *Instance) listMessages(c *gin.Context) {
 	recipient := strings.TrimSpace(c.Query("to"))
 	messages := []fake.Message{}
-	for _, message := range i.StandIns.SMTP.ListMessages() {
+	for _, message := range i.standIns.SMTP.ListMessages() {
 		if recipient == "" || strings.EqualFold(message.To, recipient) {
 			messages = append(messages, message)
 		}

@@ -47,7 +47,7 @@ type Options struct {
 type Instance struct {
 	*app.App
 	URL              string
-	StandIns         *StandIns
+	standIns         *StandIns
 	IdentityProvider *fake.IdentityProvider
 	now              func() time.Time
 	stopServing      context.CancelFunc
@@ -62,7 +62,7 @@ func Start(ctx context.Context, options Options) (*Instance, error) {
 	}
 	instance := &Instance{
 		URL:         "http://" + listener.Addr().String(),
-		StandIns:    options.StandIns,
+		standIns:    options.StandIns,
 		now:         options.Now,
 		serveResult: make(chan error, 1),
 	}
@@ -92,8 +92,8 @@ func (i *Instance) Close() error {
 func (i *Instance) buildAppOptions(ctx context.Context, options Options) (app.Options, error) {
 	environment := maps.Clone(defaultEnvironment)
 	maps.Copy(environment, options.Environment)
-	environment["REDIS_URL"] = cmp.Or(environment["REDIS_URL"], "redis://"+i.StandIns.Redis.Addr())
-	objectsConfig := i.StandIns.S3.Config()
+	environment["REDIS_URL"] = cmp.Or(environment["REDIS_URL"], "redis://"+i.standIns.Redis.Addr())
+	objectsConfig := i.standIns.S3.Config()
 	objectsConfig.Endpoint = cmp.Or(environment["S3_ENDPOINT"], objectsConfig.Endpoint)
 
 	var err error
@@ -101,7 +101,7 @@ func (i *Instance) buildAppOptions(ctx context.Context, options Options) (app.Op
 		return app.Options{}, err
 	}
 	settings, settingsErr := config.ParseCore(environment)
-	sender, mailerErr := mailer.New(i.StandIns.SMTP.Config())
+	sender, mailerErr := mailer.New(i.standIns.SMTP.Config())
 	objects, objectsErr := objectstore.New(ctx, objectsConfig)
 	apple, appleErr := providerauth.NewApple(i.IdentityProvider.AppleConfig(i.URL + "/auth/apple/callback"))
 	google, googleErr := providerauth.NewGoogle(i.IdentityProvider.GoogleConfig(i.URL + "/auth/google/callback"))
@@ -111,8 +111,8 @@ func (i *Instance) buildAppOptions(ctx context.Context, options Options) (app.Op
 		Now:               options.Now,
 		Mailer:            sender,
 		Objects:           objects,
-		AppStore:          i.StandIns.Purchases.NewVerifier(purchase.AppStore),
-		PlayStore:         i.StandIns.Purchases.NewVerifier(purchase.PlayStore),
+		AppStore:          i.standIns.Purchases.NewVerifier(purchase.AppStore),
+		PlayStore:         i.standIns.Purchases.NewVerifier(purchase.PlayStore),
 		Providers:         map[providerauth.Name]signin.Provider{providerauth.Apple: apple, providerauth.Google: google},
 		IsRedirectAllowed: isLocalRedirect,
 		CheckOrigin: func(request *http.Request) bool {
