@@ -22,7 +22,8 @@ function createUri(_path, bytes) {
 function downloadFile({ name, bytes }) {
   const link = document.createElement('a');
   link.href = createUri(name, bytes);
-  link.download = name;
+  // The PDF stand-in writes printable HTML.
+  link.download = name.replace(/\.pdf$/, '.html');
   link.click();
 }
 
