@@ -62,11 +62,9 @@ export const ISLAND_THEMES = [
   },
 ];
 
-export const ISLAND_THEME_IDS = ISLAND_THEMES.map(theme => theme.id);
-
 export const ISLAND_THEME_SETTING = {
   key: 'islandThemeId',
-  defaultValue: ISLAND_THEME_IDS[0],
+  defaultValue: ISLAND_THEMES[0].id,
   isSynced: true,
 };
 
