@@ -38,7 +38,7 @@ const saveEntries = app =>
     for (const [index, entry] of entries.entries()) {
       const photoIds = [];
       for (const name of entry.photoNames) {
-        const bytes = await readSamplePhoto(name);
+        const bytes = await readSamplePhoto(`${name}.jpg`);
         const { width, height } = await createImageBitmap(new Blob([bytes]));
         const uri = `/cache/${name}.jpg`;
         platform.files.writeBytes(uri, bytes);
@@ -71,7 +71,9 @@ for (const styleName of ['Classic', 'Seaside', 'Botanical']) {
     await getButton(page, 'Next page').click();
     await expect(page.getByText(/^Page 2 of \d$/)).toBeVisible();
     await getButton(page, 'Share PDF').click();
-    await page.waitForFunction(() => window.device.platform.share.sharedItems[0]);
+    await page.waitForFunction(
+      () => window.device.platform.share.sharedItems[0],
+    );
     const html = await app.run(({ platform }) =>
       new TextDecoder().decode(platform.share.sharedItems[0].bytes),
     );

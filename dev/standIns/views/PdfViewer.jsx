@@ -1,5 +1,11 @@
 import { strFromU8 } from 'fflate';
-import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import { PDF_PAGE } from '../../../src/constants/export';
 import { usePlatform } from '../../../src/context/ServicesContext';

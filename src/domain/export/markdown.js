@@ -1,14 +1,6 @@
 import { escapeText } from 'entities';
 import { NodeHtmlMarkdown } from 'node-html-markdown';
-import { stringify } from 'yaml';
 import { removeUnansweredPrompts } from '../journal/sections';
-
-const FRONT_MATTER_OPTIONS = {
-  // Quoting keeps a title such as `no` or `12:30` a string in YAML 1.1 too.
-  defaultStringType: 'QUOTE_DOUBLE',
-  defaultKeyType: 'PLAIN',
-  doubleQuotedAsJSON: true,
-};
 
 const isLineBreak = node => !node || node.tagName === 'BR';
 
@@ -18,7 +10,8 @@ function canUseDelimiters(node) {
   const index = siblings.indexOf(node);
   const [previous, next] = [siblings[index - 1], siblings[index + 1]];
   return (
-    (isLineBreak(previous) || (!previous.tagName && / $/.test(previous.text))) &&
+    (isLineBreak(previous) ||
+      (!previous.tagName && / $/.test(previous.text))) &&
     (isLineBreak(next) || (!next.tagName && /^[ .,;:!?]/.test(next.text)))
   );
 }
@@ -41,9 +34,16 @@ const converter = new NodeHtmlMarkdown(
     globalEscape: [/[\\`*_~[\]<>#|$]|&(?! )/g, '\\$&'],
     lineStartEscape: [/^( ?)(?:([-+=])|(\d+)([.)])(?= |$))/, '$1$3\\$2$4'],
   },
-  { 'b,i': translateEmphasis },
+  {
+    'b,i': translateEmphasis,
+    // Without a blank line, text after a list would join its last item.
+    'ol,ul': ({ indentLevel }) => ({
+      surroundingNewlines: indentLevel ? 1 : 2,
+    }),
+  },
 );
 
+/** JSON values are YAML, and their quotes keep a title such as `no` a string. */
 function buildFrontMatter(entry) {
   const fields = {
     id: entry.id,
@@ -56,7 +56,10 @@ function buildFrontMatter(entry) {
     collections: entry.collectionNames,
     template: entry.templateId,
   };
-  return `---\n${stringify(fields, FRONT_MATTER_OPTIONS)}---`;
+  const lines = Object.entries(fields).map(
+    ([name, value]) => `${name}: ${JSON.stringify(value)}`,
+  );
+  return ['---', ...lines, '---'].join('\n');
 }
 
 /** `photoLinks` are paths relative to the entry's file. */

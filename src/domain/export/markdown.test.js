@@ -111,7 +111,10 @@ test('puts the title first and the photos last', () => {
 
 test('typed Markdown and HTML stay text, with their formatting', () => {
   const run = fc
-    .tuple(fc.constantFrom('%', '%', '<b>%</b>', '<i>%</i>', '<b><i>%</i></b>'), typedText)
+    .tuple(
+      fc.constantFrom('%', '%', '<b>%</b>', '<i>%</i>', '<b><i>%</i></b>'),
+      typedText,
+    )
     .map(([template, text]) => template.replace('%', () => escapeText(text)));
   const line = fc
     .array(run, { minLength: 1, maxLength: 3 })

@@ -29,7 +29,8 @@ export function ExportScreen({ navigation, route }) {
   function presentResult(result) {
     // The share sheet is a system view, so it would cover the Lock Gate.
     const isAttended =
-      platform.appState.getState() === 'active' && lock.getState() === 'unlocked';
+      platform.appState.getState() === 'active' &&
+      lock.getState() === 'unlocked';
     // A report of skipped photos is read before the file leaves.
     if (isAttended && result.incompleteEntries.length === 0) {
       (result.volumePaths ? openPreview : share)(result);

@@ -34,7 +34,9 @@ export function createExportJob({
 
   function reportSkippedPhoto({ id, title, createdAt }, photo) {
     const { incompleteEntries } = report;
-    report[photo.state === 'remote' ? 'remotePhotoCount' : 'missingPhotoCount']++;
+    report[
+      photo.state === 'remote' ? 'remotePhotoCount' : 'missingPhotoCount'
+    ]++;
     if (
       incompleteEntries.length < MAX_REPORTED_ENTRY_COUNT &&
       incompleteEntries.at(-1)?.id !== id

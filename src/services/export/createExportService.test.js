@@ -113,7 +113,9 @@ describe('temporary files', () => {
   test.each(FORMATS)('are removed when %s fills the disk', async format => {
     const onProgress = () => (services.platform.disk.isFull = true);
 
-    await expect(createExport(format, { onProgress })).rejects.toThrow('ENOSPC');
+    await expect(createExport(format, { onProgress })).rejects.toThrow(
+      'ENOSPC',
+    );
     expect(listTemporaryPaths()).toEqual([]);
   });
 

@@ -28,9 +28,9 @@ test.each(PDF_STYLE_IDS)('%s shows each photo once, in order', styleId => {
   const sources = ['file:///1.jpg', 'file:///2.jpg', 'file:///3.jpg'];
   const photos = sources.map(source => ({ source, width: 4, height: 3 }));
 
-  expect(buildHtml({ photos }, { styleId }).match(/file:\/\/\/\d.jpg/g)).toEqual(
-    sources,
-  );
+  expect(
+    buildHtml({ photos }, { styleId }).match(/file:\/\/\/\d.jpg/g),
+  ).toEqual(sources);
 });
 
 test.each([
