@@ -5,6 +5,7 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import {
   listStoredEntries,
   openJournal,
@@ -18,6 +19,22 @@ const typeTitle = title =>
 
 const waitForEditorToClose = () =>
   waitFor(() => expect(screen.queryByLabelText('Title')).toBeNull());
+
+/** Android's Back button, or the iOS back swipe that the screen prevented. */
+function sendSystemBack() {
+  return act(async () => {
+    if (Platform.OS === 'android') {
+      DeviceEventEmitter.emit('hardwareBackPress');
+    } else {
+      const [nativeScreen] = screen.UNSAFE_getAllByProps({
+        preventNativeDismiss: true,
+      });
+      nativeScreen.props.onNativeDismissCancelled({
+        nativeEvent: { dismissCount: 1 },
+      });
+    }
+  });
+}
 
 async function openStoredEntry(fields) {
   const services = await openJournal(({ journal }) =>
@@ -116,6 +133,14 @@ describe('when the disk is full', () => {
     await pressButton('Keep writing');
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Harbour');
+  });
+
+  test('asks before leaving by the system’s back action', async () => {
+    await failSave();
+
+    await sendSystemBack();
+
+    expect(await screen.findByText('Leave without saving?')).toBeVisible();
   });
 
   test('leaves on Discard changes', async () => {

@@ -20,7 +20,7 @@ const SYNC_ICONS = { pending: faCloudArrowUp, synced: faCloud };
 
 function SyncMark({ syncState }) {
   const { t } = useTranslation();
-  const isSyncEnabled = useServiceValue(({ sync }) => sync.isEnabled?.());
+  const isSyncEnabled = useServiceValue(({ sync }) => sync.isEnabled());
 
   return isSyncEnabled ? (
     <View className="flex-row items-center gap-1">
