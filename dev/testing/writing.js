@@ -1,31 +1,22 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-} from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createTestServices } from './createTestServices';
-import { renderApp } from './renderApp';
+import { openJournalTab } from './renderJournal';
+import { pressControl } from './userActions';
 
 export const TEST_IMAGE = { bytes: new Uint8Array([1]), width: 4, height: 3 };
-
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Renders the Journal tab, after `prepare(services)` has stored its entries. */
 export async function openJournal(prepare) {
   const services = await createTestServices();
   await prepare?.(services);
-  await renderApp(services);
-  await userEvent.press(await screen.findByRole('tab', { name: 'Journal' }));
+  await openJournalTab(services);
   return services;
 }
 
 export async function openNewEntry(templateName = /Blank page/) {
   const services = await openJournal();
-  await pressButton('Start writing');
-  await pressButton(templateName);
+  await pressControl('Start writing');
+  await pressControl(templateName);
   await screen.findByLabelText('Title');
   return services;
 }

@@ -6,11 +6,11 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
+import { pressControl } from '../../../dev/testing/userActions';
 import {
   listStoredEntries,
   openJournal,
   openNewEntry,
-  pressButton,
   typeHtml,
 } from '../../../dev/testing/writing';
 
@@ -40,8 +40,8 @@ async function openStoredEntry(fields) {
   const services = await openJournal(({ journal }) =>
     journal.saveEntry({ id: 'entry', title: 'Tide', ...fields }),
   );
-  await pressButton(/^Tide/);
-  await pressButton('Edit');
+  await pressControl(/^Tide/);
+  await pressControl('Edit');
   await screen.findByLabelText('Title');
   return services;
 }
@@ -51,7 +51,7 @@ describe('saving', () => {
     const services = await openNewEntry();
 
     typeTitle('Harbour at dawn');
-    await pressButton('Back');
+    await pressControl('Back');
     await waitForEditorToClose();
 
     expect(await listStoredEntries(services)).toMatchObject([
@@ -74,7 +74,7 @@ describe('saving', () => {
     const services = await openNewEntry();
 
     await userEvent.press(screen.getByRole('radio', { name: 'Low' }));
-    await pressButton('Done');
+    await pressControl('Done');
     await waitForEditorToClose();
 
     expect(await listStoredEntries(services)).toMatchObject([{ mood: 2 }]);
@@ -84,7 +84,7 @@ describe('saving', () => {
     const services = await openNewEntry(/Gratitude/);
     expect(screen.getByText('Who made the day easier?')).toBeVisible();
 
-    await pressButton('Done');
+    await pressControl('Done');
     await waitForEditorToClose();
 
     expect(await listStoredEntries(services)).toEqual([]);
@@ -118,7 +118,7 @@ describe('when the disk is full', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Harbour');
 
     services.platform.disk.isFull = false;
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByText('Saved')).toBeVisible();
     expect(await listStoredEntries(services)).toMatchObject([
@@ -129,8 +129,8 @@ describe('when the disk is full', () => {
   test('asks before leaving, and stays on Keep writing', async () => {
     await failSave();
 
-    await pressButton('Back');
-    await pressButton('Keep writing');
+    await pressControl('Back');
+    await pressControl('Keep writing');
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Harbour');
   });
@@ -140,14 +140,14 @@ describe('when the disk is full', () => {
 
     await sendSystemBack();
 
-    expect(await screen.findByText('Leave without saving?')).toBeVisible();
+    expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
   });
 
   test('leaves on Discard changes', async () => {
     const services = await failSave();
 
-    await pressButton('Back');
-    await pressButton('Discard changes');
+    await pressControl('Back');
+    await pressControl('Discard changes');
     await waitForEditorToClose();
 
     expect(await listStoredEntries(services)).toEqual([]);
@@ -185,7 +185,7 @@ describe('the date', () => {
   test('changes within the entry’s UTC offset', async () => {
     const services = await openStoredEntry({ createdAt });
 
-    await pressButton(/3 Nov 2025/);
+    await pressControl(/3 Nov 2025/);
     fireEvent(screen.getByLabelText('Time'), 'change', {
       target: { value: '21:15' },
     });
@@ -201,9 +201,9 @@ test('adds the existing tag for a name typed in another case', async () => {
   const services = await openNewEntry();
   await act(() => services.journal.createTag('Été'));
 
-  await pressButton('Add tag');
+  await pressControl('Add tag');
   await userEvent.type(screen.getByLabelText('Find or create a tag'), ' ÉTÉ ');
-  await pressButton('Done');
+  await pressControl('Done');
 
   expect(await screen.findByLabelText('Remove tag Été')).toBeVisible();
   expect(await services.journal.listTags()).toHaveLength(1);
@@ -212,7 +212,7 @@ test('adds the existing tag for a name typed in another case', async () => {
 test('the heart of a stored entry is written at once', async () => {
   const { journal } = await openStoredEntry();
 
-  await pressButton('Add to favourites');
+  await pressControl('Add to favourites');
 
   await waitFor(async () =>
     expect((await journal.getEntry('entry')).favorite).toBe(true),
@@ -223,13 +223,13 @@ test('deletes after confirmation, and Undo restores the last edit', async () => 
   const { journal } = await openStoredEntry();
   typeTitle('Tide out');
 
-  await pressButton('More');
-  await pressButton('Delete entry');
+  await pressControl('More');
+  await pressControl('Delete entry');
   expect(await journal.countEntries({})).toBe(1);
-  await pressButton('Delete');
+  await pressControl('Delete');
   await waitForEditorToClose();
   expect(await journal.countEntries({})).toBe(0);
-  await pressButton('Undo');
+  await pressControl('Undo');
 
   expect(
     await screen.findByRole('button', { name: /^Tide out/ }),

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { openJournal, pressButton } from '../../../dev/testing/writing';
+import { pressControl } from '../../../dev/testing/userActions';
+import { openJournal } from '../../../dev/testing/writing';
 
 test('a locked template opens the Paywall and creates nothing', async () => {
   const { journal } = await openJournal();
 
-  await pressButton('Start writing');
-  await pressButton('Travel log, Places and people, Pro');
+  await pressControl('Start writing');
+  await pressControl('Travel log, Places and people, Pro');
 
   expect(
     await screen.findByRole('heading', { name: 'Tideleaf Pro' }),
@@ -18,8 +19,8 @@ test('a Pro template opens with its prompts for a subscriber', async () => {
     entitlement.setExpiresAt(platform.clock.now() + 3_600_000),
   );
 
-  await pressButton('Start writing');
-  await pressButton('Travel log, Places and people');
+  await pressControl('Start writing');
+  await pressControl('Travel log, Places and people');
 
   expect(await screen.findByText('Who did you meet?')).toBeVisible();
 });

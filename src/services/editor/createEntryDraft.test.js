@@ -121,6 +121,21 @@ test('does not take baseRevision from a write without content', async () => {
   expect(saveDraft.mock.lastCall[0].baseRevision).toBe(0);
 });
 
+test('keeps another device’s text as a conflict when typed over', async () => {
+  const { draft, journal, sync, getStoredEntry } = await openDraft({
+    storedFields: { title: 'one' },
+  });
+  await journal.saveEntry({ id: draft.id, title: 'remote', baseRevision: -1 });
+
+  draft.setFields({ title: 'one two' });
+  await draft.flush();
+
+  expect((await getStoredEntry()).title).toBe('one two');
+  expect(await sync.listConflicts(draft.id)).toContainEqual(
+    expect.objectContaining({ title: 'remote' }),
+  );
+});
+
 test('saves the text while the title is too long, and cuts nothing', async () => {
   const { draft, getStoredEntry } = await openDraft({
     storedFields: { title: 'Short' },

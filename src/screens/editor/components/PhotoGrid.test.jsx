@@ -1,15 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { pressControl } from '../../../../dev/testing/userActions';
 import {
   listStoredEntries,
   openNewEntry,
-  pressButton,
   TEST_IMAGE,
 } from '../../../../dev/testing/writing';
 
 async function addPhotos({ platform }, images, source = 'Choose from library') {
   platform.imagePicker.queuePhotos(images);
-  await pressButton('Add photo');
-  await pressButton(source);
+  await pressControl('Add photo');
+  await pressControl(source);
 }
 
 async function waitForStoredPhotoCount(services, expectedCount) {
@@ -70,9 +70,9 @@ test('Undo puts a removed photo back in its position', async () => {
   await waitForStoredPhotoCount(services, 2);
   const [{ photoIds }] = await listStoredEntries(services);
 
-  await pressButton('Remove photo 1');
+  await pressControl('Remove photo 1');
   expect(screen.queryByLabelText('Remove photo 2')).toBeNull();
-  await pressButton('Undo');
+  await pressControl('Undo');
   await screen.findByText('Saved');
 
   expect(await listStoredEntries(services)).toMatchObject([{ photoIds }]);
@@ -81,9 +81,9 @@ test('Undo puts a removed photo back in its position', async () => {
 test('withdraws Undo for a removed photo when the editor closes', async () => {
   const services = await openNewEntry();
   await addPhotos(services, [TEST_IMAGE, TEST_IMAGE]);
-  await pressButton('Remove photo 2');
+  await pressControl('Remove photo 2');
 
-  await pressButton('Done');
+  await pressControl('Done');
 
   await waitFor(() => expect(screen.queryByLabelText('Title')).toBeNull());
   expect(screen.queryByText('Photo removed')).toBeNull();
@@ -98,7 +98,7 @@ test.each([
 
   await addPhotos(services, [TEST_IMAGE], source);
   expect(await screen.findByText(notice)).toBeVisible();
-  await pressButton('Open Settings');
+  await pressControl('Open Settings');
 
   expect(services.platform.system.openedUrls).toEqual(['app-settings:']);
 });
