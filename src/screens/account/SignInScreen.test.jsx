@@ -65,7 +65,7 @@ test('returns from the code to the typed address on Android Back', async () => {
 
   await act(async () => platform.system.pressBack());
 
-  expect(screen.getByLabelText('Email')).toHaveDisplayValue(email);
+  expect(await screen.findByLabelText('Email')).toHaveDisplayValue(email);
 });
 
 test('signs in with Apple', async () => {
