@@ -83,9 +83,9 @@ for (const styleName of ['Classic', 'Seaside', 'Botanical']) {
     const pdf = await printPage.pdf({ preferCSSPageSize: true });
     await writeFile(testInfo.outputPath(`${styleName}.pdf`), pdf);
 
-    // The cover, an entry a page, and the overflow of the long entry.
+    // The cover, a page for each entry, and the long entry's second page.
     const pdfSource = pdf.toString('latin1');
-    expect([5, 6]).toContain(pdfSource.match(A5_MEDIA_BOX).length);
+    expect(pdfSource.match(A5_MEDIA_BOX)).toHaveLength(5);
     expect(pdfSource.match(/\/DCTDecode/g)).toHaveLength(5);
     await expect(printPage.locator('h1')).toHaveText([
       'My journal',

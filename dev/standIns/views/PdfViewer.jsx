@@ -18,7 +18,7 @@ const PAGE_HEIGHT = PDF_PAGE.height * PIXELS_PER_POINT;
 const PAGINATION_CSS = `
   html { overflow: hidden; background: var(--paper); }
   body { height: 100vh; padding: ${PDF_PAGE.margin}pt; columns: 100vw auto; column-gap: ${PDF_PAGE.margin * 2}pt; column-fill: auto; }
-  .entry { break-before: column; }`;
+  .cover { break-after: column; }`;
 
 function readPaginatedHtml(files, path) {
   try {

@@ -1,3 +1,4 @@
+/* global TextEncoder */
 import sanitizeFileName from 'sanitize-filename';
 import { getEntryDay } from '../journal/entryDate';
 

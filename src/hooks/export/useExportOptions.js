@@ -7,8 +7,6 @@ import { useBrowsingOptions } from '../journal/useJournalQuery';
 import { useToday } from '../journal/useToday';
 import { useIsPro } from '../useIsPro';
 
-const DEFAULT_FORMAT = 'markdown';
-
 /** The choices on the Export screen, and how much they include. */
 export function useExportOptions(collectionId) {
   const { exporter } = useServices();
@@ -20,15 +18,22 @@ export function useExportOptions(collectionId) {
     fromDay: `${shiftMonth(today, -1)}-01`,
     toDay: today,
   });
-  const [chosenFormat, setFormat] = useState(DEFAULT_FORMAT);
+  const [freeFormat, setFreeFormat] = useState('markdown');
+  const [isPdfChosen, setIsPdfChosen] = useState(false);
   const [styleId, setStyleId] = useState(PDF_STYLE_IDS[0]);
   const counts = useQuery({
     queryKey: ['journal', 'countRange', range],
     queryFn: () => exporter.countRange(range),
     ...useBrowsingOptions(),
   });
-  const format =
-    chosenFormat === 'pdf' && !isPro ? DEFAULT_FORMAT : chosenFormat;
+  const format = isPdfChosen && isPro ? 'pdf' : freeFormat;
+
+  function setFormat(nextFormat) {
+    setIsPdfChosen(nextFormat === 'pdf');
+    if (nextFormat !== 'pdf') {
+      setFreeFormat(nextFormat);
+    }
+  }
 
   return { range, setRange, format, setFormat, styleId, setStyleId, counts };
 }

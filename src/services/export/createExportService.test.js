@@ -85,6 +85,20 @@ describe('a missing photo', () => {
     });
   });
 
+  test('is counted separately when it is only on the server', async () => {
+    const { listFullEntries } = services.journal;
+    services.journal.listFullEntries = async (...parameters) => {
+      const page = await listFullEntries(...parameters);
+      page.entries[0].photos[0].state = 'remote';
+      return page;
+    };
+
+    expect(await createExport('markdown')).toMatchObject({
+      missingPhotoCount: 0,
+      remotePhotoCount: 1,
+    });
+  });
+
   test('is reported when it disappears during the export', async () => {
     const { copyFile } = files;
     files.copyFile = async (sourcePath, targetPath) => {

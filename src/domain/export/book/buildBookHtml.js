@@ -9,8 +9,9 @@ import { buildStyleSheet, getBookStyle } from './styles';
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; img-src data: file:; style-src 'unsafe-inline'";
 const LONG_TITLE_LENGTH = 16;
+const PHOTOS_PER_ROW = 2;
 // As a fraction of the text width.
-const MAX_PHOTO_ROW_HEIGHT = 0.68;
+const MAX_PHOTO_ROW_HEIGHT = 0.75;
 // A capital letter that starts a paragraph of at least two lines. Scripts with
 // joined letters have no capitals, so they never match.
 const DROP_CAP_PATTERN = /^<p>\p{Lu}[^<]{90}/u;
@@ -45,10 +46,9 @@ function buildText(body) {
   return `<div class="${className}">${html.replace(/<(ul|ol|blockquote)>/g, '<$1 dir="auto">')}</div>`;
 }
 
-function buildEntry(entry, { ornament, hasLeadPhoto }) {
-  const leadPhotos = entry.photos.slice(0, hasLeadPhoto ? 1 : 0);
-  const photoRows = chunk(entry.photos.slice(leadPhotos.length), 2);
-  return `<article class="entry">${leadPhotos.length > 0 ? buildPhotoRow(leadPhotos) : ''}
+function buildEntry(entry, { ornament, leadRowCount = 0 }) {
+  const photoRows = chunk(entry.photos, PHOTOS_PER_ROW).map(buildPhotoRow);
+  return `<article class="entry">${photoRows.slice(0, leadRowCount).join('')}
     <header>
       <p class="date">${escapeHtml(entry.dateLabel)}</p>
       <h1>${escapeHtml(entry.displayTitle)}</h1>
@@ -57,7 +57,7 @@ function buildEntry(entry, { ornament, hasLeadPhoto }) {
     </header>
     ${buildText(entry.body)}
     ${entry.note ? `<p class="note">${escapeHtml(entry.note)}</p>` : ''}
-    ${photoRows.map(buildPhotoRow).join('')}
+    ${photoRows.slice(leadRowCount).join('')}
   </article>`;
 }
 
@@ -72,7 +72,8 @@ function buildCover({ title, period, imprint }, { drawCover }) {
 }
 
 /**
- * A cover, then each entry from a new page. An entry also carries its localized
+ * A cover, then the entries: short ones share a page, and one that does not fit
+ * starts the next page. An entry also carries its localized
  * `displayTitle`, `dateLabel`, `moodLabel` and `favoriteLabel`, and each of its
  * photos a `source`: a data URI or a percent-encoded file URI.
  */

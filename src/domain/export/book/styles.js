@@ -16,9 +16,10 @@ html { -webkit-print-color-adjust: exact; -webkit-text-size-adjust: none; }
 body { color: var(--ink); font-size: 10pt; line-height: 1.6; overflow-wrap: anywhere; }
 h1, h2, h3, p, li { unicode-bidi: plaintext; orphans: 2; widows: 2; }
 h1, h2, h3 { line-height: 1.22; break-after: avoid; }
+h1 { text-wrap: balance; }
 svg, img { display: block; }
 
-.cover { position: relative; text-align: center; }
+.cover { position: relative; text-align: center; break-after: page; }
 .cover-art { width: 100%; }
 .cover-text { position: absolute; inset: 20% 14% 36%; display: flex; flex-direction: column; justify-content: center; }
 .cover h1 { color: var(--accent); font-size: 31pt; margin-bottom: 12pt; }
@@ -27,7 +28,8 @@ svg, img { display: block; }
 .imprint, .date { color: var(--muted); font: 500 7pt/1.6 ${SANS_SERIF}; letter-spacing: .14em; text-transform: uppercase; }
 .imprint { margin-top: 6pt; }
 
-.entry { break-before: page; }
+.entry { break-inside: avoid; }
+.entry + .entry { margin-top: 30pt; }
 header { position: relative; margin-bottom: 14pt; break-inside: avoid; break-after: avoid; }
 header h1 { font-size: 20pt; margin: 5pt 0 6pt; }
 .details { color: var(--muted); font: 8pt/1.7 ${SANS_SERIF}; }
@@ -60,7 +62,7 @@ const BOOK_STYLES = {
     ),
     css: `
       h1 { font-weight: 400; }
-      header { padding-top: 14pt; text-align: center; }
+      header { text-align: center; }
       .ornament { width: 70pt; margin: 10pt auto 0; }
       .text h3 { font-style: italic; font-weight: 400; font-size: 10.5pt; }
       .period { font-style: italic; }
@@ -69,7 +71,7 @@ const BOOK_STYLES = {
   seaside: {
     font: SANS_SERIF,
     drawCover: drawSeasideCover,
-    hasLeadPhoto: true,
+    leadRowCount: 1,
     ornament: drawSvg(
       'ornament',
       52,
@@ -82,7 +84,7 @@ const BOOK_STYLES = {
       .cover-text { top: 12%; bottom: 48%; }
       .ornament { width: 52pt; margin-top: 8pt; }
       .photos img { border-radius: 7pt; }
-      .photos:first-child { padding: 0 0 16pt; }`,
+      .photos:first-child { margin: 0; padding: 0 0 16pt; }`,
   },
   botanical: {
     font: SERIF,
@@ -99,7 +101,7 @@ const BOOK_STYLES = {
         .join(''),
     ),
     css: `
-      h1 { color: var(--accent); font-style: italic; font-weight: 400; }
+      h1 { color: var(--accent); font-style: italic; font-weight: 400; font-synthesis: none; }
       header { min-height: 68pt; padding: 0 62pt 9pt 0; border-bottom: .5pt solid var(--rule); }
       header h1 { font-size: 21pt; }
       .ornament { position: absolute; right: 0; bottom: 0; width: 58pt; }
