@@ -41,7 +41,6 @@ export function usePagedQuery({
   return {
     items,
     loadMore,
-    hasNextPage,
     isPending,
     isPlaceholderData,
     error,
