@@ -44,7 +44,12 @@ export default defineConfig(({ mode }) => ({
     }),
     react({ jsxImportSource: 'nativewind' }),
   ],
-  define: { global: 'globalThis', __DEV__: mode === 'development' },
+  define: {
+    global: 'globalThis',
+    __DEV__: mode === 'development',
+    // node-html-markdown reads this, and a browser has no `process`.
+    'process.env.LOG_PERF': false,
+  },
   resolve: {
     alias: { 'react-native': 'react-native-web' },
     extensions: EXTENSIONS,
