@@ -1,4 +1,7 @@
-import { listTitles } from '../../../dev/testing/journalFixtures';
+import {
+  importTestPhoto,
+  listTitles,
+} from '../../../dev/testing/journalFixtures';
 import {
   dropResponse,
   interceptRequests,
@@ -148,6 +151,21 @@ describe('with a conflict', () => {
     first.platform.clock.advance(2 * HOUR_MS);
     expect(await first.sync.listConflicts(id)).toEqual([]);
   });
+});
+
+test('a photo that loses to a later edit is kept in a conflict', async () => {
+  const { first, second, id } = await launchOfflinePair();
+  const photo = await importTestPhoto(first);
+  await first.journal.saveEntry({ id, photoIds: [photo.id] });
+  advanceClock(second);
+  await second.journal.saveEntry({ id, mood: 4 });
+
+  await syncDevices(second, first);
+  await second.sync.downloadMissingPhotos();
+
+  expect(await second.sync.listConflicts(id)).toMatchObject([
+    { photos: [photo] },
+  ]);
 });
 
 test('a later heart does not overwrite text edited elsewhere', async () => {

@@ -85,12 +85,14 @@ const ACTIONS = {
     restoreNetwork();
   },
 
-  /** Only the words that the user could see are meant to go. */
-  async erase({ device, id, words }) {
+  /** Only the words and photos that the user could see are meant to go. */
+  async erase({ device, id, words, erasedPhotoIds }) {
     const wasOnline = device.platform.network.isOnline();
     setOnline(false, device);
     await device.sync.syncNow();
-    if ((await getEntry(device, id))?.deletedAt) {
+    const entry = await getEntry(device, id);
+    if (entry?.deletedAt) {
+      entry.photoIds.forEach(photoId => erasedPhotoIds.add(photoId));
       (await listWords(device, id)).forEach(word => words.delete(word));
       await device.journal.eraseEntries([id]);
     }
@@ -138,7 +140,7 @@ async function takeSnapshot(device) {
   await sync.downloadMissingPhotos();
   const entries = await Promise.all(ENTRY_IDS.map(id => getEntry(device, id)));
   const collections = await favorites.listCollections();
-  const { pendingCount, rejectedCount, pendingPhotoCount, missingPhotoCount } =
+  const { pendingCount, rejectedCount, pendingPhotoCount } =
     await sync.getStatus();
   return {
     entries: entries.map(entry => entry && { ...entry, revision: null }),
@@ -152,9 +154,15 @@ async function takeSnapshot(device) {
         journal.listEntryIds({ collectionId: id, sort: 'manual' }),
       ),
     ),
-    unsyncedCount:
-      pendingCount + rejectedCount + pendingPhotoCount + missingPhotoCount,
+    unsyncedCount: pendingCount + rejectedCount + pendingPhotoCount,
   };
+}
+
+function listMissingPhotoIds({ entries, conflicts }) {
+  return [...entries, ...conflicts.flat()]
+    .flatMap(version => version?.photos ?? [])
+    .filter(photo => photo.state !== 'ready')
+    .map(photo => photo.id);
 }
 
 const stepArbitrary = fc.noBias(
@@ -174,11 +182,18 @@ test.each(Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index))(
     const steps = fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT });
     const restartIndex = steps[0].number % STEP_COUNT;
     const words = new Set();
+    const erasedPhotoIds = new Set();
 
     for (const [index, step] of steps.entries()) {
       const device = devices[step.deviceIndex];
       const action = async () =>
-        ACTIONS[step.actionName]({ ...step, device, word: `w${index}`, words });
+        ACTIONS[step.actionName]({
+          ...step,
+          device,
+          word: `w${index}`,
+          words,
+          erasedPhotoIds,
+        });
       await Promise.all([
         action().catch(ignoreNotFound),
         index === restartIndex && server.restart(),
@@ -191,6 +206,9 @@ test.each(Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index))(
     expect(snapshots[0].unsyncedCount).toBe(0);
     expect(snapshots[1]).toEqual(snapshots[0]);
     expect(snapshots[2]).toEqual(snapshots[0]);
+    expect(
+      listMissingPhotoIds(snapshots[0]).filter(id => !erasedPhotoIds.has(id)),
+    ).toEqual([]);
     const keptWords = await Promise.all(
       ENTRY_IDS.map(id => listWords(first, id)),
     );
