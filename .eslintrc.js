@@ -136,7 +136,6 @@ module.exports = {
       files: ['dev/**', 'e2e/**', 'bench/**'],
       env: { browser: true, node: true },
     },
-    { files: ['bench/generate-corpus.mjs'], rules: { 'no-bitwise': 'off' } },
     { files: ['scripts/**'], env: { node: true } },
     {
       files: ['*.mjs'],
