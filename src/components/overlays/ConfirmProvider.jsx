@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ConfirmContext } from '../../context/FeedbackContext';
@@ -67,12 +67,13 @@ function ConfirmDialog({ request, onAnswer }) {
 export function ConfirmProvider({ children }) {
   const [requests, setRequests] = useState([]);
 
-  const confirm = useCallback(options => {
-    Keyboard.dismiss();
-    return new Promise(resolve => {
-      setRequests(pending => [...pending, { ...options, resolve }]);
-    });
-  }, []);
+  const confirm = useCallback(
+    options =>
+      new Promise(resolve => {
+        setRequests(pending => [...pending, { ...options, resolve }]);
+      }),
+    [],
+  );
 
   const [request] = requests;
   function answerRequest(isConfirmed) {

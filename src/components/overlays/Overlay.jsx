@@ -7,7 +7,7 @@ import {
   useLayoutEffect,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 
 const SetLayerContext = createContext(null);
@@ -36,12 +36,19 @@ export function OverlayHost({ children }) {
 
   return (
     <SetLayerContext value={setLayer}>
-      <View className="flex-1" aria-hidden={topId !== undefined}>
+      {/* Otherwise `aria-hidden` toggles view flattening, which detaches and
+          reattaches the native screens and inputs inside. */}
+      <View
+        collapsable={false}
+        className="flex-1"
+        aria-hidden={topId !== undefined}
+      >
         {children}
       </View>
       {[...layers].map(([id, { content, isShown }]) => (
         <View
           key={id}
+          collapsable={false}
           aria-hidden={id !== topId}
           style={[
             StyleSheet.absoluteFill,
@@ -68,6 +75,11 @@ export function Overlay({ isClosing = false, children }) {
   const setLayer = useContext(SetLayerContext);
   const navigation = useContext(NavigationContext);
   const isShown = useIsScreenFocused();
+
+  // This precedes the content's mount, so an `autoFocus` input keeps its focus.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   useLayoutEffect(() => {
     setLayer(id, {

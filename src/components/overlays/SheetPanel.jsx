@@ -2,7 +2,6 @@ import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  KeyboardAvoidingView,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -19,12 +18,14 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useKeyboardInset } from '../../hooks/useKeyboardInset';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 
 export const SLIDE_DURATION_MS = 240;
 const SLIDE = { duration: SLIDE_DURATION_MS, easing: Easing.out(Easing.cubic) };
 const CLOSE_DRAG_DISTANCE = 90;
+const KEYBOARD_GAP = 8;
 
 export function SheetPanel({
   isVisible,
@@ -39,6 +40,7 @@ export function SheetPanel({
   const { height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const keyboardInset = useKeyboardInset();
   const offsetY = useSharedValue(height);
 
   useEffect(() => {
@@ -67,7 +69,7 @@ export function SheetPanel({
   }));
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <View className="flex-1">
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
         <Pressable
           role="button"
@@ -86,7 +88,9 @@ export function SheetPanel({
           aria-label={title}
           onAccessibilityEscape={closeSheet}
           className="-mx-px shrink rounded-t-sheet border border-b-0 border-border bg-background"
-          style={{ paddingBottom: bottomInset }}
+          style={{
+            paddingBottom: Math.max(bottomInset, keyboardInset + KEYBOARD_GAP),
+          }}
         >
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} className="px-5 pb-1 pt-2">
@@ -122,6 +126,6 @@ export function SheetPanel({
           {footer ? <View className="gap-1 px-5 pt-1">{footer}</View> : null}
         </View>
       </Animated.View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }

@@ -3,6 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { ToastContext, useToast } from '../../context/FeedbackContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useKeyboardInset } from '../../hooks/useKeyboardInset';
 import { getErrorMessage } from '../../localization/getErrorMessage';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
@@ -10,6 +11,7 @@ import { Touchable } from '../Touchable';
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
 const PLUS_BUTTON_CLEARANCE = 140;
+const KEYBOARD_TOOLBAR_CLEARANCE = 84;
 
 const CurrentToastContext = createContext(null);
 
@@ -40,6 +42,7 @@ export function ToastOutlet() {
   const showToast = useToast();
   const { elevation } = useTheme();
   const bottomInset = useBottomInset();
+  const keyboardInset = useKeyboardInset();
 
   async function runAction() {
     showToast(null);
@@ -60,7 +63,10 @@ export function ToastOutlet() {
       style={[
         elevation.floating,
         {
-          bottom: bottomInset + PLUS_BUTTON_CLEARANCE,
+          bottom: Math.max(
+            bottomInset + PLUS_BUTTON_CLEARANCE,
+            keyboardInset + KEYBOARD_TOOLBAR_CLEARANCE,
+          ),
           pointerEvents: toast.onAction ? 'auto' : 'none',
         },
       ]}
