@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
+import { useTextInputTheme } from '../hooks/useTextInputTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -24,7 +24,7 @@ export function TextField({
   ...inputProps
 }) {
   const { t } = useTranslation();
-  const { colors, isDark } = useTheme();
+  const themeProps = useTextInputTheme();
   const [isFocused, setIsFocused] = useState(false);
   const length = characterLimit ? [...inputProps.value].length : 0;
   const isOverLimit = length > characterLimit;
@@ -56,9 +56,7 @@ export function TextField({
         {icon && <Icon icon={icon} size={16} color="textMuted" />}
         <TextInput
           aria-label={label}
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.primary}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
+          {...themeProps}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={`min-w-0 flex-1 self-stretch px-0 font-regular text-[15px] text-text ${inputProps.multiline ? 'py-3' : 'py-2'} ${inputClassName}`}
           onFocus={event => {
