@@ -2,6 +2,7 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from '../app.json';
 import { App } from './App';
 import { createPhonePlatform } from './platform/createPhonePlatform';
+import { syncNativeAppearance } from './platform/syncNativeAppearance';
 import { createServices } from './services/createServices';
 
 /**
@@ -14,8 +15,14 @@ import { createServices } from './services/createServices';
 export function registerApp(options) {
   let servicesPromise = null;
 
+  async function startServices() {
+    const services = await createServices(platform);
+    syncNativeAppearance(services);
+    return services;
+  }
+
   function loadServices() {
-    servicesPromise ??= createServices(platform).catch(error => {
+    servicesPromise ??= startServices().catch(error => {
       // Lets the error screen's Retry launch again.
       servicesPromise = null;
       throw error;

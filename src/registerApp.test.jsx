@@ -6,6 +6,7 @@ jest.mock('./App', () => ({}));
 jest.mock('./platform/createPhonePlatform', () => ({
   createPhonePlatform: jest.fn(),
 }));
+jest.mock('./platform/syncNativeAppearance');
 jest.mock('./services/createServices', () => ({ createServices: jest.fn() }));
 
 let waitForServices;
