@@ -1,7 +1,7 @@
 import NativeDateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { Platform } from 'react-native';
 import { Button } from '../../components/Button';
 import { useTheme } from '../../context/ThemeContext';

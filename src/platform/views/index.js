@@ -5,11 +5,21 @@ import { PdfViewer } from './PdfViewer';
 import { CodeScanner } from './CodeScanner';
 import { DateTimePicker } from './DateTimePicker';
 
+// Metro evaluates a named import where it is used, so a getter keeps its
+// view's library out of the launch.
 export const PHONE_VIEWS = {
-  AudioPlayer,
-  CodeScanner,
-  DateTimePicker,
   Gradient,
-  PdfViewer,
   SafeAreaProvider,
+  get AudioPlayer() {
+    return AudioPlayer;
+  },
+  get CodeScanner() {
+    return CodeScanner;
+  },
+  get DateTimePicker() {
+    return DateTimePicker;
+  },
+  get PdfViewer() {
+    return PdfViewer;
+  },
 };
