@@ -13,7 +13,8 @@ const VARIANTS = {
 
 const WEIGHT_CLASSES = {
   regular: 'font-regular',
-  italic: 'font-italic',
+  // iOS substitutes the upright face unless `fontStyle` is italic too.
+  italic: 'font-italic ios:italic',
   medium: 'font-medium',
   semibold: 'font-semibold',
   bold: 'font-bold',

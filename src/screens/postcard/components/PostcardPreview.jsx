@@ -37,6 +37,7 @@ export function PostcardPreview({
 
   return (
     <View
+      accessible
       role="img"
       aria-label={t('postcard.preview', { caption })}
       className="self-center rounded-tile bg-white"
