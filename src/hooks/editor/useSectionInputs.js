@@ -8,6 +8,7 @@ export function useSectionInputs() {
   const navigation = useNavigation();
   const { appState } = usePlatform();
   const inputsRef = useRef([]);
+  const focusedIndexesRef = useRef(new Set());
   const [activeIndex, setActiveIndex] = useState(0);
   const [formatsByIndex, setFormatsByIndex] = useState({});
 
@@ -39,7 +40,10 @@ export function useSectionInputs() {
 
     runCommand(command) {
       const input = inputsRef.current[activeIndex];
-      input.focus();
+      // On Android, focus() collapses the selection that the command formats.
+      if (!focusedIndexesRef.current.has(activeIndex)) {
+        input.focus();
+      }
       input[command]();
     },
 
@@ -47,7 +51,11 @@ export function useSectionInputs() {
       ref(input) {
         inputsRef.current[index] = input;
       },
-      onFocus: () => setActiveIndex(index),
+      onFocus() {
+        focusedIndexesRef.current.add(index);
+        setActiveIndex(index);
+      },
+      onBlur: () => focusedIndexesRef.current.delete(index),
       onChangeFormats: formats =>
         setFormatsByIndex(previous => ({ ...previous, [index]: formats })),
     }),
