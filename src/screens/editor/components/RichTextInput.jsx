@@ -7,6 +7,10 @@ import { useTheme } from '../../../context/ThemeContext';
 const { reading } = tokens.typography;
 const NO_MENTION_INDICATORS = [];
 
+/** iOS decodes numeric entities, but shows `&nbsp;` as literal text. */
+const toInputHtml = html =>
+  `<html>${html.replaceAll('&nbsp;', '&#160;')}</html>`;
+
 function createHtmlStyle(colors) {
   return {
     h2: { fontSize: 20, bold: true },
@@ -46,7 +50,7 @@ export function RichTextInput({
   const { colors } = useTheme();
   const htmlStyle = useMemo(() => createHtmlStyle(colors), [colors]);
   const [defaultValue] = useState(
-    initialHtml ? `<html>${initialHtml}</html>` : undefined,
+    initialHtml ? toInputHtml(initialHtml) : undefined,
   );
   // The input also emits while it loads `defaultValue`, which is not an edit.
   const hasBeenFocusedRef = useRef(false);
