@@ -12,9 +12,9 @@ import { FloatingBar } from '../../../components/FloatingBar';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Touchable } from '../../../components/Touchable';
-import { useIsKeyboardVisible } from '../../../hooks/editor/useIsKeyboardVisible';
 import { useIsNarrowScreen } from '../../../hooks/editor/useIsNarrowScreen';
 import { useFloatingBarInset } from '../../../hooks/useBottomInset';
+import { useKeyboardInset } from '../../../hooks/useKeyboardInset';
 
 const KEYBOARD_GAP = 8;
 
@@ -32,7 +32,7 @@ export function EditorToolbar({ formats, onCommand, onAddPhoto, onDone }) {
   const { t } = useTranslation();
   const isNarrowScreen = useIsNarrowScreen();
   const bottomInset = useFloatingBarInset();
-  const marginBottom = useIsKeyboardVisible() ? KEYBOARD_GAP : bottomInset;
+  const marginBottom = useKeyboardInset() > 0 ? KEYBOARD_GAP : bottomInset;
 
   return (
     <FloatingBar style={{ marginBottom }}>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { useTheme } from '../../../context/ThemeContext';
+import { useTextInputTheme } from '../../../hooks/useTextInputTheme';
 import { getErrorMessage } from '../../../localization/getErrorMessage';
 
 const MAX_FONT_SCALE = 1.4;
@@ -9,7 +9,7 @@ const MAX_FONT_SCALE = 1.4;
 /** It wraps like a heading. An overlong title shows `error` and is not cut. */
 export function TitleInput({ value, error, onChangeText, onSubmit }) {
   const { t } = useTranslation();
-  const { colors, isDark } = useTheme();
+  const themeProps = useTextInputTheme();
 
   // Some keyboards insert a line break instead of sending the submit action.
   function changeText(text) {
@@ -35,9 +35,7 @@ export function TitleInput({ value, error, onChangeText, onSubmit }) {
         <TextInput
           aria-label={t('editor.title')}
           placeholder={t('editor.title')}
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.primary}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
+          {...themeProps}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           multiline
           scrollEnabled={false}

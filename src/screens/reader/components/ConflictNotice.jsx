@@ -1,5 +1,5 @@
 import { faClone } from '@fortawesome/free-solid-svg-icons/faClone';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { FONTS } from '../../../constants/theme';
 import tokens from '../../../constants/tokens.json';
 
@@ -10,11 +11,17 @@ const EMPHASIS_BY_TAG = {
   blockquote: 'italic',
 };
 
-// Each face is its own family, so a weight or slant on top would be synthetic.
+const ITALIC_FONTS = [FONTS.italic, FONTS.boldItalic];
+
+// On Android a weight or slant on top of a face selects the system font. iOS
+// substitutes the upright face unless `fontStyle` is italic too.
 const getFaceStyle = fontFamily => ({
   fontFamily,
   fontWeight: 'normal',
-  fontStyle: 'normal',
+  fontStyle:
+    Platform.OS === 'ios' && ITALIC_FONTS.includes(fontFamily)
+      ? 'italic'
+      : 'normal',
 });
 
 const getBlockMargins = (marginTop, marginBottom) => ({
