@@ -1,3 +1,11 @@
 export function createClipboardStandIn() {
-  return {};
+  let clipboardText = '';
+
+  return {
+    setText(text) {
+      clipboardText = text;
+    },
+
+    getText: () => clipboardText,
+  };
 }

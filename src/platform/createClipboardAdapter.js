@@ -1,3 +1,5 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+
 export function createClipboardAdapter() {
-  return {};
+  return { setText: text => Clipboard.setString(text) };
 }

@@ -1,3 +1,17 @@
-export function CodeScanner() {
-  return null;
+import { TextInput, View } from 'react-native';
+
+/** Has no camera: text submitted in its field counts as a scanned QR code. */
+export function CodeScanner({ isActive, onScan }) {
+  return (
+    <View className="absolute inset-0 justify-end bg-scrim">
+      <TextInput
+        aria-label="QR code text"
+        placeholder="Stand-in camera: type a QR code’s text"
+        placeholderTextColor="#b8c4c0"
+        readOnly={!isActive}
+        className="p-2 text-center font-regular text-caption text-white"
+        onSubmitEditing={({ nativeEvent }) => onScan(nativeEvent.text)}
+      />
+    </View>
+  );
 }

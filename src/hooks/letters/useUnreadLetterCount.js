@@ -1,1 +1,4 @@
-export const useUnreadLetterCount = () => 0;
+import { useLetterSummary } from './useLetters';
+
+export const useUnreadLetterCount = () =>
+  useLetterSummary().data?.unreadCount ?? 0;
