@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import {
   BIOMETRICS_SETTING,
   LOCK_DELAY_SETTING,
@@ -7,6 +8,9 @@ import { AppError } from '../../domain/AppError';
 import { createPinAttempts } from './createPinAttempts';
 import { createPinStore } from './createPinStore';
 
+// Android can deliver a prompt's result just before the app is active again.
+const PROMPT_RETURN_MS = 2000;
+
 /**
  * The privacy lock. Its state is 'unlocked', 'locked', or 'covered': in the
  * background, where the content is hidden until the time away is known.
@@ -15,6 +19,7 @@ export function createLockService({ platform, settings, changes }) {
   const { appState, biometrics, clock, privacyCover } = platform;
   const pinStore = createPinStore(platform.secureStorage);
   const attempts = createPinAttempts({ clock, settings });
+  const verificationMutex = new Mutex();
   const isEnabled = () => settings.get(LOCK_ENABLED_SETTING);
   let state = isEnabled() ? 'locked' : 'unlocked';
   let coveredAtMonotonicMs = null;
@@ -23,6 +28,16 @@ export function createLockService({ platform, settings, changes }) {
   function setState(nextState) {
     state = nextState;
     changes.publish('lock', { source: 'device' });
+  }
+
+  /** A check that ends in the background starts the time away. */
+  function unlock() {
+    if (isEnabled() && appState.getState() === 'background') {
+      coveredAtMonotonicMs = clock.getMonotonicMs() + PROMPT_RETURN_MS;
+      setState('covered');
+    } else {
+      setState('unlocked');
+    }
   }
 
   // Face ID makes the app 'inactive', so only 'background' counts as away.
@@ -42,7 +57,7 @@ export function createLockService({ platform, settings, changes }) {
     settings.set(LOCK_ENABLED_SETTING, nextIsEnabled);
     privacyCover.setEnabled(nextIsEnabled);
     attempts.clear();
-    setState('unlocked');
+    unlock();
   }
 
   async function disable() {
@@ -59,7 +74,7 @@ export function createLockService({ platform, settings, changes }) {
     }
   }
 
-  async function verifyPin(pin) {
+  async function checkPin(pin) {
     assertNotBlocked();
     if (await pinStore.isMatch(pin)) {
       attempts.clear();
@@ -71,6 +86,9 @@ export function createLockService({ platform, settings, changes }) {
       details: { count },
     });
   }
+
+  // Overlapping checks would all start before the first failure is counted.
+  const verifyPin = pin => verificationMutex.runExclusive(() => checkPin(pin));
 
   return {
     getState: () => state,
@@ -92,7 +110,7 @@ export function createLockService({ platform, settings, changes }) {
 
     async unlockWithPin(pin) {
       await verifyPin(pin);
-      setState('unlocked');
+      unlock();
     },
 
     /** Stays locked when biometrics are off, unavailable, refused or blocked. */
@@ -103,7 +121,7 @@ export function createLockService({ platform, settings, changes }) {
         (await biometrics.getBiometryType()) !== null;
       if (isOffered && (await biometrics.authenticate(prompt))) {
         attempts.clear();
-        setState('unlocked');
+        unlock();
       }
     },
 

@@ -45,6 +45,30 @@ describe('locking', () => {
     expect(lock.getState()).toBe(expectedState);
   });
 
+  test('locks again if the app was left during the PIN check', async () => {
+    const { lock, platform } = await launchLocked();
+    const unlocking = lock.unlockWithPin(PIN);
+    await platform.appState.setState('background');
+    await unlocking;
+
+    platform.clock.advance(HOUR_MS);
+    await platform.appState.setState('active');
+
+    expect(lock.getState()).toBe('locked');
+  });
+
+  test('stays unlocked after a prompt that ends in the background', async () => {
+    const { lock, platform, settings } = await launchLocked();
+    settings.set(LOCK_DELAY_SETTING, 0);
+    platform.biometrics.setOptions({ isRecognized: true });
+    await platform.appState.setState('background');
+
+    await lock.unlockWithBiometrics(PROMPT);
+    await platform.appState.setState('active');
+
+    expect(lock.getState()).toBe('unlocked');
+  });
+
   test('follows the delay setting', async () => {
     const { lock, platform, settings } = await enableLock();
     settings.set(LOCK_DELAY_SETTING, 300);
@@ -141,6 +165,15 @@ describe('wrong PINs', () => {
     await expect(lock.unlockWithPin(PIN)).rejects.toMatchObject({
       code: 'pinBlocked',
     });
+  });
+
+  test('five block a sixth PIN entered while they are checked', async () => {
+    const { lock } = await launchLocked();
+    const pins = [...Array(5).fill('0000'), PIN];
+
+    await Promise.allSettled(pins.map(lock.unlockWithPin));
+
+    expect(lock.getState()).toBe('locked');
   });
 
   test('five block biometrics too', async () => {
