@@ -1,3 +1,4 @@
+import attempt from 'lodash/attempt';
 import createClient from 'openapi-fetch';
 import { AppError } from '../domain/AppError';
 import { createResponseError } from './apiErrors';
@@ -110,7 +111,12 @@ export function createApiClient({ platform, getToken, onRefusal }) {
           url: apiUrl + path,
           headers: { ...headers, 'Content-Type': 'application/octet-stream' },
         });
-        return { status, body: JSON.parse(body) };
+        // A proxy's refusal, such as 413, is not JSON; its status gives the code.
+        const isError = status >= 400;
+        return {
+          status,
+          body: isError ? attempt(JSON.parse, body) : JSON.parse(body),
+        };
       });
     },
 

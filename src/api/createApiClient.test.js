@@ -114,3 +114,14 @@ test('writes no file for an image that the server lacks', async () => {
   ).rejects.toMatchObject({ code: 'not_found' });
   expect(await platform.files.exists('/cache/p1')).toBe(false);
 });
+
+test('reports a proxy’s 413 page for an image as payload_too_large', async () => {
+  const { api, platform } = await createClient(
+    async () => new Response('<p>', { status: 413 }),
+  );
+  await platform.files.writeText('/cache/large.jpg', 'bytes');
+
+  await expect(
+    api.uploadImage('/photos/a', '/cache/large.jpg'),
+  ).rejects.toMatchObject({ code: 'payload_too_large' });
+});
