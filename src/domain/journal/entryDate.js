@@ -1,4 +1,6 @@
-import { format, isLeapYear, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isLeapYear } from 'date-fns/isLeapYear';
+import { parseISO } from 'date-fns/parseISO';
 import { AppError } from '../AppError';
 
 // An entry's `createdAt` is ISO 8601 with the UTC offset it was written in, so
