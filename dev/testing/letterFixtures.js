@@ -1,4 +1,10 @@
+import { readFileSync } from 'node:fs';
 import { waitUntil } from './waitUntil';
+
+// The server refuses the empty JPEG that a capture yields in Node.
+const POSTCARD_BYTES = readFileSync(
+  `${__dirname}/../sampleJournal/photos/tide-pools.jpg`,
+);
 
 export const getUserId = ({ account }) => account.getAccount().id;
 export const getIslandCode = ({ account }) => account.getAccount().islandCode;
@@ -28,6 +34,7 @@ export async function buildDraft(
     return { ...draft, body };
   }
   const saved = await postcards.createPostcard({ view: {}, caption: '' });
+  sender.platform.files.writeBytes(saved.path, POSTCARD_BYTES);
   const postcardId = await letters.attachPostcard(draft, saved.id);
   return { ...draft, body, postcardId };
 }

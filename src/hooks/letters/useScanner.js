@@ -12,10 +12,16 @@ export function useScanner({ onAdded }) {
   const [hasFailed, setHasFailed] = useState(false);
   const lastTextRef = useRef(null);
   const isAddingRef = useRef(false);
+  const hasRequestedRef = useRef(false);
   // The query runs again on each return to the app, such as from Settings.
+  // Android's own prompt counts as leaving, so only the first run asks.
   const { data: isGranted, isError } = useQuery({
     queryKey: ['cameraPermission'],
-    queryFn: camera.requestPermission,
+    queryFn() {
+      const hasRequested = hasRequestedRef.current;
+      hasRequestedRef.current = true;
+      return hasRequested ? camera.hasPermission() : camera.requestPermission();
+    },
     gcTime: 0,
   });
   const isInForeground =

@@ -19,7 +19,7 @@ function Viewfinder({ scanner }) {
 
   return (
     <>
-      <View className="min-h-[240px] grow items-center justify-center overflow-hidden rounded-card bg-scrim">
+      <View className="min-h-[240px] grow items-center justify-center overflow-hidden rounded-card border border-border bg-scrim">
         <CodeScanner
           isActive={scanner.isActive}
           onScan={scanner.handleScan}

@@ -1,6 +1,5 @@
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faReply } from '@fortawesome/free-solid-svg-icons/faReply';
-import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,6 +15,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { useOpenLetter } from '../../hooks/letters/useLetters';
+import { useOpenCompose } from '../../hooks/letters/useOpenCompose';
 import { useIsPro } from '../../hooks/useIsPro';
 import { LetterMenu } from './components/LetterMenu';
 import { LetterNotice } from './components/LetterNotice';
@@ -39,7 +39,7 @@ function getComposeAction({ id, state, friendStatus, correspondent }) {
 
 function LetterPage({ letter }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openCompose = useOpenCompose();
   const isPro = useIsPro();
   const action = isPro ? getComposeAction(letter) : null;
   const name = letter.correspondent?.displayName;
@@ -55,7 +55,7 @@ function LetterPage({ letter }) {
           <Button
             label={t(action.textKey)}
             icon={action.icon}
-            onPress={() => navigation.navigate('Compose', action.params)}
+            onPress={() => openCompose(action.params)}
           />
         )
       }

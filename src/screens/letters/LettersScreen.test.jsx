@@ -65,6 +65,21 @@ test('keeps a draft after leaving', async () => {
   expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
 });
 
+test('keeps typed text across a trip to the background', async () => {
+  const { maya } = await launchFriends(server);
+  await openLetters(maya);
+  await pressControl('Write a letter');
+  await fillField('Your letter', 'Half a thought');
+
+  await act(() => maya.platform.appState.setState('background'));
+  await act(() => maya.platform.appState.setState('active'));
+
+  expect(screen.getByDisplayValue('Half a thought')).toBeOnTheScreen();
+  expect(await maya.letters.listUnsent()).toMatchObject([
+    { body: 'Half a thought' },
+  ]);
+});
+
 test('says why a letter was rejected', async () => {
   const { maya, theo } = await launchFriends(server);
   maya.platform.network.setOnline(false);

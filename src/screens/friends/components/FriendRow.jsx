@@ -1,18 +1,18 @@
 import { faEllipsisVertical } from '@fortawesome/free-solid-svg-icons/faEllipsisVertical';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { IslandAvatar } from '../../../components/letters/IslandAvatar';
 import { usePlatform } from '../../../context/ServicesContext';
+import { useOpenCompose } from '../../../hooks/letters/useOpenCompose';
 import { useIsPro } from '../../../hooks/useIsPro';
 import { formatLastWrote } from '../../../localization/formatLetterDate';
 
 export function FriendRow({ friend, onOpenMenu }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openCompose = useOpenCompose();
   const { clock } = usePlatform();
   const isPro = useIsPro();
   const name = friend.displayName;
@@ -34,9 +34,7 @@ export function FriendRow({ friend, onOpenMenu }) {
           iconSize={15}
           variant="tonal"
           label={t('friends.writeTo', { name })}
-          onPress={() =>
-            navigation.push('Compose', { friendId: friend.userId })
-          }
+          onPress={() => openCompose({ friendId: friend.userId })}
         />
       )}
       <IconButton

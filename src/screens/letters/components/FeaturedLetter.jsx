@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { IslandThumbnail } from '../../../components/island/IslandThumbnail';
 import { useTheme } from '../../../context/ThemeContext';
 import { DateStamp } from '../../postcard/components/DateStamp';
+import { IslandBanner } from './IslandBanner';
 import { LetterBadge } from './LetterBadge';
 import { LetterPostcard } from './LetterPostcard';
 import { LetterDate, LetterPreview } from './LetterRow';
@@ -17,11 +17,7 @@ export function FeaturedLetter({ letter, onPress }) {
       {letter.postcardState === 'local' ? (
         <LetterPostcard letter={letter} isCropped />
       ) : (
-        <IslandThumbnail
-          themeId={correspondent.themeId}
-          className="rounded-input"
-          style={{ aspectRatio: 2.2 }}
-        />
+        <IslandBanner themeId={correspondent.themeId} />
       )}
       <View className="gap-1.5 px-2 pb-2 pt-3">
         <View

@@ -6,13 +6,13 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { useServices } from '../../../context/ServicesContext';
 import { POSTCARD_ASPECT_RATIO } from '../../../domain/island/postcard';
+import { BANNER_STYLE } from './IslandBanner';
 
 // Shows the island, without the postcard's border and caption.
-const CROP_FRAME_STYLE = { aspectRatio: 1.6 };
 const CROPPED_IMAGE_STYLE = {
   width: '109%',
   marginLeft: '-4.5%',
-  marginTop: '-25%',
+  marginTop: '-4.5%',
   aspectRatio: POSTCARD_ASPECT_RATIO,
 };
 const FULL_IMAGE_STYLE = { width: '100%', aspectRatio: POSTCARD_ASPECT_RATIO };
@@ -45,7 +45,7 @@ export function LetterPostcard({ letter, isCropped = false }) {
   return (
     <View
       className={`overflow-hidden bg-white ${isCropped ? 'rounded-input' : 'rounded-tile'}`}
-      style={isCropped ? CROP_FRAME_STYLE : undefined}
+      style={isCropped ? BANNER_STYLE : undefined}
     >
       <View style={isCropped ? CROPPED_IMAGE_STYLE : FULL_IMAGE_STYLE}>
         <Image

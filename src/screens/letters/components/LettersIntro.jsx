@@ -9,14 +9,13 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
-import { IslandThumbnail } from '../../../components/island/IslandThumbnail';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { SHOWCASE_PLANTS } from '../../../constants/garden';
 import { usePlatform } from '../../../context/ServicesContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { useAccount } from '../../../hooks/account/useAccount';
-import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { DateStamp } from '../../postcard/components/DateStamp';
+import { IslandBanner } from './IslandBanner';
 
 const BENEFIT_ICONS = { write: faPen, postcard: faImage, private: faLock };
 
@@ -27,7 +26,6 @@ export function LettersIntro() {
   const { colors } = useTheme();
   const { clock } = usePlatform();
   const isGuest = useAccount().state === 'signedOut';
-  const isNarrow = useIsNarrowScreen();
 
   return (
     <ScreenScrollView
@@ -55,12 +53,7 @@ export function LettersIntro() {
           className="mx-2 mb-2 p-2"
           style={{ transform: [{ rotate: '-2deg' }] }}
         >
-          <IslandThumbnail
-            themeId="blossom"
-            plants={SHOWCASE_PLANTS}
-            className="rounded-input"
-            style={{ height: isNarrow ? 130 : 220 }}
-          />
+          <IslandBanner themeId="blossom" plants={SHOWCASE_PLANTS} />
           <View className="absolute -bottom-5 right-4 rounded-pill bg-surface">
             <DateStamp date={clock.now()} size={68} color={colors.primary} />
           </View>
