@@ -8,6 +8,7 @@ import (
 	"fmt"
 	"log/slog"
 	"sync"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
@@ -16,17 +17,19 @@ import (
 const (
 	publishBufferSize    = 4096
 	subscriberBufferSize = 32
+	flushTimeout         = 2 * time.Second
 )
 
 // Hub publishes events to one Redis channel and dispatches that channel's events to local subscribers.
 type Hub struct {
-	client  *redis.Client
-	channel string
-	logger  *slog.Logger
-	outbox  chan Event
-	pubsub  *redis.PubSub
-	cancel  context.CancelFunc
-	workers sync.WaitGroup
+	client   *redis.Client
+	channel  string
+	logger   *slog.Logger
+	outbox   chan Event
+	pubsub   *redis.PubSub
+	stopping chan struct{}
+	cancel   context.CancelFunc
+	workers  sync.WaitGroup
 
 	mutex       sync.Mutex
 	subscribers map[uuid.UUID]map[chan Event]struct{}
@@ -42,6 +45,7 @@ func StartHub(ctx context.Context, client *redis.Client, channel string, logger 
 	workerContext, cancel := context.WithCancel(context.WithoutCancel(ctx))
 	h := &Hub{
 		client: client, channel: channel, logger: logger, pubsub: pubsub, cancel: cancel,
+		stopping:    make(chan struct{}),
 		outbox:      make(chan Event, publishBufferSize),
 		subscribers: map[uuid.UUID]map[chan Event]struct{}{},
 	}
@@ -99,9 +103,12 @@ func (h *Hub) Subscribe(userID uuid.UUID) (events <-chan Event, unsubscribe func
 	}
 }
 
-// Stop closes every subscriber's channel and the Redis subscription.
+// Stop publishes the buffered events, which other instances' sockets may need,
+// then closes every subscriber's channel.
 func (h *Hub) Stop() error {
-	h.cancel()
+	defer h.cancel()
+	defer time.AfterFunc(flushTimeout, h.cancel).Stop()
+	close(h.stopping)
 	err := h.pubsub.Close()
 	h.workers.Wait()
 
@@ -117,10 +124,12 @@ func (h *Hub) Stop() error {
 }
 
 func (h *Hub) drainOutbox(ctx context.Context) {
-	for {
+	for ctx.Err() == nil {
 		select {
-		case <-ctx.Done():
-			return
+		case <-h.stopping:
+			if len(h.outbox) == 0 {
+				return
+			}
 		case event := <-h.outbox:
 			if err := h.Publish(ctx, event); err != nil {
 				h.logger.WarnContext(ctx, "event dropped", "error", err)

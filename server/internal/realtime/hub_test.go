@@ -3,6 +3,7 @@ package realtime
 import (
 	"log/slog"
 	"testing"
+	"time"
 
 	"github.com/alicebob/miniredis/v2"
 	"github.com/google/uuid"
@@ -11,11 +12,32 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-func TestSubscriberThatFallsBehindIsDisconnectedWithoutBlockingOthers(t *testing.T) {
-	client := redis.NewClient(&redis.Options{Addr: miniredis.RunT(t).Addr()})
-	defer client.Close()
+func startHub(t *testing.T, server *miniredis.Miniredis) *Hub {
+	t.Helper()
+	client := redis.NewClient(&redis.Options{Addr: server.Addr()})
+	t.Cleanup(func() { assert.NoError(t, client.Close()) })
 	hub, err := StartHub(t.Context(), client, "events", slog.New(slog.DiscardHandler))
 	require.NoError(t, err)
+	return hub
+}
+
+func TestStopPublishesBufferedEvents(t *testing.T) {
+	server := miniredis.RunT(t)
+	publisher, receiver := startHub(t, server), startHub(t, server)
+	defer func() { assert.NoError(t, receiver.Stop()) }()
+	userID := uuid.New()
+	events, _ := receiver.Subscribe(userID)
+
+	for range subscriberBufferSize {
+		publisher.NotifyUsers(RecordsChanged, userID)
+	}
+	require.NoError(t, publisher.Stop())
+
+	assert.Eventually(t, func() bool { return len(events) == subscriberBufferSize }, 10*time.Second, 10*time.Millisecond)
+}
+
+func TestSubscriberThatFallsBehindIsDisconnectedWithoutBlockingOthers(t *testing.T) {
+	hub := startHub(t, miniredis.RunT(t))
 	defer func() { assert.NoError(t, hub.Stop()) }()
 	slowUserID, otherUserID := uuid.New(), uuid.New()
 	slowEvents, _ := hub.Subscribe(slowUserID)
