@@ -4,7 +4,6 @@ import {
   buildForRows,
   buildUpserts,
   queryByIds,
-  queryIds,
   SYNC_FIELDS,
   toSyncColumns,
 } from './sql';
@@ -96,13 +95,14 @@ export async function getLastItemPosition(database, collectionId) {
   return position;
 }
 
-export function listItemIdsOfEntries(database, entryIds) {
-  return queryIds(
+/** Lists `{ id, isVisible }`. A deleted collection keeps its items for Undo. */
+export function listItemsOfEntries(database, entryIds) {
+  return queryByIds(
     database,
     entryIds,
-    list => `SELECT id FROM collection_items
-      WHERE entry_id IN (${list}) AND deleted_at IS NULL AND collection_id NOT IN (
-        SELECT id FROM collections WHERE deleted_at IS NOT NULL)`,
+    list => `SELECT id, collection_id NOT IN (
+        SELECT id FROM collections WHERE deleted_at IS NOT NULL) AS isVisible
+      FROM collection_items WHERE entry_id IN (${list}) AND deleted_at IS NULL`,
   );
 }
 

@@ -1,5 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { AppError } from '../AppError';
+import { foldText } from '../journal/searchTerms';
+import { assertMaxLength, normalizeName } from '../text';
 
 export const COUNTDOWN_RANGE = { min: 1, max: 180 };
 export const POMODORO_RANGES = {
@@ -67,24 +69,10 @@ export function planSession({ mode, durationMin, pomodoro }) {
 
 /** Returns the label as it is stored, or null for a blank one. */
 export function normalizeLabel(text) {
-  const label = (text ?? '')
-    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
-    .trim()
-    .normalize('NFC');
-  const length = [...label].length;
-  if (length > MAX_LABEL_LENGTH) {
-    throw new AppError(
-      'labelTooLong',
-      `Label length ${length} exceeds ${MAX_LABEL_LENGTH}`,
-      { details: { maxLength: MAX_LABEL_LENGTH } },
-    );
-  }
+  const label = normalizeName(text ?? '');
+  assertMaxLength(label, MAX_LABEL_LENGTH, 'labelTooLong');
   return label || null;
 }
 
 /** Labels that differ only in case or accents have the same key. */
-export const getLabelKey = label =>
-  label
-    ?.normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase() ?? null;
+export const getLabelKey = label => (label ? foldText(label) : null);

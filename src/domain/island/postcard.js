@@ -1,13 +1,14 @@
 import { MAX_CAPTION_LENGTH } from '../../constants/island';
+import { getTextLength, normalizeName } from '../text';
 
 export const POSTCARD_SIZE_PX = { width: 1500, height: 1860 };
 export const POSTCARD_ASPECT_RATIO =
   POSTCARD_SIZE_PX.width / POSTCARD_SIZE_PX.height;
 
 /** Pasted line breaks become spaces, so the caption fits under the picture. */
-export const normalizeCaption = text => text.trim().replace(/\s+/g, ' ');
+export const normalizeCaption = normalizeName;
 
-export const isCaptionValid = text => [...text].length <= MAX_CAPTION_LENGTH;
+export const isCaptionValid = text => getTextLength(text) <= MAX_CAPTION_LENGTH;
 
 const MAX_CAPTION_FONT_SIZE = 17;
 // The caption box's usable area divided by one letter's area at font size 1.

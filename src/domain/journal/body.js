@@ -1,6 +1,6 @@
 import { escapeText } from 'entities';
 import { Parser } from 'htmlparser2';
-import { removeUnstorableCharacters } from './text';
+import { removeUnstorableCharacters } from '../text';
 
 /** The only `h3` in a stored body is a template prompt. */
 export const PROMPT_TAG = 'h3';
@@ -21,9 +21,8 @@ const INLINE_TAGS = new Set(['b', 'i']);
 // Any other tag is dropped and its text kept, except for these two kinds.
 const HIDDEN_CONTENT_TAGS = new Set(['script', 'style', 'title', 'template']);
 const LINE_BREAKING_TAGS = new Set(
-  'article codeblock dd div dt figcaption footer header hr pre section td th'.split(
-    ' ',
-  ),
+  `address article aside caption codeblock dd details div dt figcaption figure
+  footer header hr main nav option pre section summary td th`.split(/\s+/),
 );
 
 /**

@@ -25,6 +25,7 @@ test.each([
     '<h2><b>a</b><i>b</i></h2>',
   ],
   ['separates pasted blocks', '<div>a</div><div>b</div>', 'a<br>b'],
+  ['separates pasted asides', 'a<aside>b</aside>c', 'a<br>b<br>c'],
   ['closes open tags', '<p><b>a', '<p><b>a</b></p>'],
   [
     'keeps typed markup as text',

@@ -8,7 +8,7 @@ import {
 import { AppError } from '../AppError';
 import { joinTokenText, parseBody, serializeBody } from './body';
 import { parseTimestamp } from './entryDate';
-import { assertMaxLength, getJsonByteCount, toSingleLine } from './text';
+import { assertMaxLength, getJsonByteCount, toSingleLine } from '../text';
 
 // Keeps markup and text within the server's 1 MiB limit for one record.
 const MAX_BODY_BYTES = 900_000;

@@ -3,15 +3,23 @@ import {
   MAX_TAG_NAME_LENGTH,
 } from '../../constants/journal';
 import { AppError } from '../AppError';
-import { assertMaxLength, toSingleLine } from './text';
+import { assertMaxLength, normalizeName } from '../text';
 
-const normalizeName = name =>
-  toSingleLine(name).replace(/\s+/g, ' ').normalize('NFC');
+// The soft hyphen, zero-width and direction marks, and emoji style selectors.
+const INVISIBLE_CHARACTERS =
+  /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]|\ufe0e|\ufe0f/g;
 
 /** Two tags, or two collections, have the same name when their keys are equal. */
 export function getNameKey(name) {
   // The round trip through upper case also equates ß with ss and ς with σ.
-  return normalizeName(name).toLowerCase().toUpperCase().toLowerCase();
+  const lowerCaseName = name.toLowerCase().toUpperCase().toLowerCase();
+  return normalizeName(
+    lowerCaseName
+      // The lower case of İ keeps its dot as a combining mark.
+      .replaceAll('i\u0307', 'i')
+      .replace(/[‘’]/g, "'")
+      .replace(INVISIBLE_CHARACTERS, ''),
+  );
 }
 
 export function findByName(items, name) {
@@ -21,8 +29,8 @@ export function findByName(items, name) {
 
 function parseName(input, maxLength, errorCodes) {
   const name = normalizeName(input);
-  if (name === '') {
-    throw new AppError(errorCodes.empty, 'name is empty after trimming');
+  if (getNameKey(name) === '') {
+    throw new AppError(errorCodes.empty, 'name has no visible character');
   }
   assertMaxLength(name, maxLength, errorCodes.tooLong);
   return name;

@@ -5,6 +5,7 @@ import {
 } from '../../constants/island';
 import { AppError } from '../../domain/AppError';
 import { getThemeById, getVisibleTheme } from '../../domain/island/themes';
+import { assertMaxLength, normalizeName } from '../../domain/text';
 
 export function createIslandService({ settings, entitlement }) {
   const getThemeId = () => settings.get(ISLAND_THEME_SETTING);
@@ -29,17 +30,8 @@ export function createIslandService({ settings, entitlement }) {
     getName: () => settings.get(ISLAND_NAME_SETTING),
 
     setName(text) {
-      const name = text.normalize().trim().replace(/\s+/g, ' ');
-      const { length } = [...name];
-      if (length > MAX_ISLAND_NAME_LENGTH) {
-        throw new AppError(
-          'islandNameTooLong',
-          `name length ${length} exceeds ${MAX_ISLAND_NAME_LENGTH}`,
-          {
-            details: { maxLength: MAX_ISLAND_NAME_LENGTH },
-          },
-        );
-      }
+      const name = normalizeName(text);
+      assertMaxLength(name, MAX_ISLAND_NAME_LENGTH, 'islandNameTooLong');
       settings.set(ISLAND_NAME_SETTING, name);
     },
   };

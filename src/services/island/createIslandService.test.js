@@ -53,6 +53,12 @@ test('normalizes the spaces in a name', () => {
   expect(island.getName()).toBe('Gull Rock');
 });
 
+test('removes NUL from a name, which the server cannot store', () => {
+  island.setName('Gull Rock\0');
+
+  expect(island.getName()).toBe('Gull Rock');
+});
+
 test('refuses a name over 30 characters', () => {
   expect(() => island.setName('a'.repeat(31))).toThrow('exceeds 30');
 });

@@ -2,12 +2,11 @@ import { format } from 'date-fns/format';
 import { v4 as createUuid } from 'uuid';
 import { MAX_CAPTION_LENGTH } from '../../constants/island';
 import { createPostcardRepository } from '../../database/island/createPostcardRepository';
-import { AppError } from '../../domain/AppError';
 import {
-  isCaptionValid,
   normalizeCaption,
   POSTCARD_SIZE_PX,
 } from '../../domain/island/postcard';
+import { assertMaxLength } from '../../domain/text';
 
 export function createPostcardService({ platform, database, changes }) {
   const { files } = platform;
@@ -38,15 +37,7 @@ export function createPostcardService({ platform, database, changes }) {
 
     /** Captures `view`, the mounted postcard, and keeps the image. */
     async createPostcard({ view, caption }) {
-      if (!isCaptionValid(caption)) {
-        throw new AppError(
-          'captionTooLong',
-          `caption exceeds ${MAX_CAPTION_LENGTH} code points`,
-          {
-            details: { maxLength: MAX_CAPTION_LENGTH },
-          },
-        );
-      }
+      assertMaxLength(caption, MAX_CAPTION_LENGTH, 'captionTooLong');
       const postcard = {
         id: createUuid(),
         caption: normalizeCaption(caption),

@@ -6,11 +6,17 @@ import {
   getLastItemPosition,
   listCollectionEntries,
   listCollectionRecords,
+  listCollectionsByEntry,
 } from '../../database/journal/collections';
 import { buildSetDeleted } from '../../database/journal/sql';
 import { createPositionsAfter, planMove } from '../../domain/journal/positions';
 import { getLiveCollection } from './createCollections';
 import { planFavoriteChange } from './planFavoriteChange';
+
+const joinPlans = (...plans) => ({
+  entryIds: plans.flatMap(plan => plan.entryIds),
+  statements: plans.flatMap(plan => plan.statements),
+});
 
 export function createCollectionItems({ database, writer }) {
   async function listMemberIds(collectionId) {
@@ -31,18 +37,35 @@ export function createCollectionItems({ database, writer }) {
     };
   }
 
+  /** An entry that has since joined another collection keeps its heart. */
   function revertAddition(items, addedFavoriteIds) {
     return writer.commit(async nowMs => {
+      const collectionsByEntry = await listCollectionsByEntry(
+        database,
+        addedFavoriteIds,
+      );
+      const isOnlyHere = entryId =>
+        (collectionsByEntry[entryId] ?? []).every(
+          ({ id }) => id === items.collectionId,
+        );
       const favoritePlan = await planFavoriteChange(database, {
-        entryIds: addedFavoriteIds,
+        entryIds: addedFavoriteIds.filter(isOnlyHere),
         isFavorite: false,
         nowMs,
       });
-      const { entryIds, statements } = planItemsDeleted(items, true, nowMs);
-      return {
-        entryIds,
-        statements: [...statements, ...favoritePlan.statements],
-      };
+      return joinPlans(planItemsDeleted(items, true, nowMs), favoritePlan);
+    });
+  }
+
+  /** Being in a collection needs the heart, which may have gone since. */
+  function revertRemoval(items) {
+    return writer.commit(async nowMs => {
+      const favoritePlan = await planFavoriteChange(database, {
+        entryIds: items.entryIds,
+        isFavorite: true,
+        nowMs,
+      });
+      return joinPlans(planItemsDeleted(items, false, nowMs), favoritePlan);
     });
   }
 
@@ -85,8 +108,7 @@ export function createCollectionItems({ database, writer }) {
           await listMemberIds(collectionId),
         );
         const items = { collectionId, entryIds };
-        const undo = () =>
-          writer.commit(undoMs => planItemsDeleted(items, false, undoMs));
+        const undo = () => revertRemoval(items);
         return {
           ...planItemsDeleted(items, true, nowMs),
           result: { entryCount: entryIds.length, undo },

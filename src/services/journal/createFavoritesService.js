@@ -6,7 +6,8 @@ import {
 } from '../../database/journal/favorites';
 import { listPhotosByOwner } from '../../database/journal/photos';
 import { buildSetDeleted } from '../../database/journal/sql';
-import { assertMaxLength, toSingleLine } from '../../domain/journal/text';
+import { AppError } from '../../domain/AppError';
+import { assertMaxLength, toSingleLine } from '../../domain/text';
 import { createCollectionItems } from './createCollectionItems';
 import { createCollections } from './createCollections';
 import { createJournalWriter } from './createJournalWriter';
@@ -50,7 +51,7 @@ export function createFavoritesService(services) {
         });
         const result = {
           entryCount: plan.entryIds.length,
-          collectionItemCount: plan.itemIds.length,
+          collectionItemCount: plan.visibleItemCount,
           undo: () => revertFavoriteChange(plan, isFavorite),
         };
         return { ...plan, result };
@@ -61,6 +62,10 @@ export function createFavoritesService(services) {
       writer.commit(async () => {
         const note = toSingleLine(input);
         assertMaxLength(note, MAX_NOTE_LENGTH, 'noteTooLong');
+        const liveIds = await writer.resolveSelection({ entryIds: [entryId] });
+        if (liveIds.length === 0) {
+          throw new AppError('entryNotFound', `No entry has id ${entryId}`);
+        }
         const favorites = await getFavoriteRecords(database, [entryId]);
         const previous = favorites.get(entryId);
         if (previous?.deletedAt === null && previous.note === note) {

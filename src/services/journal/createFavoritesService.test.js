@@ -73,6 +73,15 @@ describe('favorites', () => {
     expect((await journal.getEntry(ids.A)).note).toBe('It matters');
   });
 
+  test('rejects a note on a deleted entry', async () => {
+    const { journal, favorites, ids } = await createCollection();
+    await journal.deleteEntries({ entryIds: [ids.D] });
+
+    await expect(favorites.setNote(ids.D, 'Late')).rejects.toMatchObject({
+      code: 'entryNotFound',
+    });
+  });
+
   test('rejects a note over 140 characters', async () => {
     const { favorites, ids } = await createCollection();
 
@@ -143,6 +152,42 @@ describe('collection items', () => {
 
     await undo();
     expect(await listMembers()).toEqual(['C', 'A', 'B']);
+  });
+});
+
+describe('undo after another change', () => {
+  test('of an addition leaves the entry in a collection that it joined since', async () => {
+    const { journal, favorites, id, ids } = await createCollection();
+    const other = await favorites.createCollection('Other');
+    const selection = { entryIds: [ids.D] };
+    const { undo } = await favorites.addToCollection(id, selection);
+    await favorites.addToCollection(other.id, selection);
+
+    await undo();
+
+    expect((await journal.getEntry(ids.D)).collectionIds).toEqual([other.id]);
+  });
+
+  test('of a removal brings back an entry that lost its heart since', async () => {
+    const { favorites, id, ids, listMembers } = await createCollection();
+    const selection = { entryIds: [ids.A] };
+    const { undo } = await favorites.removeFromCollection(id, selection);
+    await favorites.setFavorite(selection, false);
+
+    await undo();
+
+    expect(await listMembers()).toEqual(['C', 'A', 'B']);
+  });
+
+  test('of a collection’s deletion omits an entry that lost its heart since', async () => {
+    const { favorites, id, ids, listMembers } = await createCollection();
+    const { undo } = await favorites.deleteCollection(id);
+    await favorites.setFavorite({ entryIds: [ids.A] }, false);
+
+    await undo();
+    await favorites.setFavorite({ entryIds: [ids.A] }, true);
+
+    expect(await listMembers()).toEqual(['C', 'B']);
   });
 });
 

@@ -27,6 +27,9 @@ test.each([
   ['Été', 'E\u0301te\u0301'],
   ['Море', 'МОРЕ'],
   ['Straße', 'STRASSE'],
+  ['İstanbul', 'istanbul'],
+  ['Mum’s', "mum's"],
+  ['❤\ufe0f', '❤'],
   ['Big days', 'big   days'],
 ])('the tag %j is reused for %j', async (name, otherName) => {
   const { journal } = await createTestServices();
@@ -37,11 +40,22 @@ test.each([
 
 test.each([
   ['tagNameEmpty', '  '],
+  ['tagNameEmpty', '\u200b'],
   ['tagNameTooLong', 'a'.repeat(31)],
 ])('rejects a name with %s', async (code, name) => {
   const { journal } = await createTestServices();
 
   await expect(journal.createTag(name)).rejects.toMatchObject({ code });
+});
+
+test('two spellings of a name give one tag with both entries', async () => {
+  const { journal } = await createTestServices();
+
+  for (const name of ['Été', ' ÉTÉ ']) {
+    await journal.saveEntry({ tagIds: [(await journal.createTag(name)).id] });
+  }
+
+  expect(await getTagCounts(journal)).toEqual([['Été', 2]]);
 });
 
 test('renames a tag to another case of its name', async () => {

@@ -1,5 +1,5 @@
 import difference from 'lodash/difference';
-import { listItemIdsOfEntries } from '../../database/journal/collections';
+import { listItemsOfEntries } from '../../database/journal/collections';
 import {
   buildFavoriteAdditions,
   filterFavoriteIds,
@@ -20,13 +20,16 @@ export async function planFavoriteChange(
     return {
       entryIds: addedIds,
       itemIds: [],
+      visibleItemCount: 0,
       statements: buildFavoriteAdditions(addedIds, nowMs),
     };
   }
-  const itemIds = await listItemIdsOfEntries(database, favoriteIds);
+  const items = await listItemsOfEntries(database, favoriteIds);
+  const itemIds = items.map(({ id }) => id);
   return {
     entryIds: favoriteIds,
     itemIds,
+    visibleItemCount: items.filter(item => item.isVisible).length,
     statements: [
       ...buildSetDeleted('favorites', favoriteIds, true, nowMs),
       ...buildSetDeleted('collection_items', itemIds, true, nowMs),

@@ -16,7 +16,7 @@ import {
   buildUploadRetry,
 } from '../../database/sync/photoTransfers';
 import { RECORD_TYPES } from '../../database/sync/recordTypes';
-import { getJsonByteCount } from '../../domain/journal/text';
+import { getJsonByteCount } from '../../domain/text';
 import { createSettingStore } from './createSettingStore';
 
 export const MAX_BATCH_RECORD_COUNT = 500;

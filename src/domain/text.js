@@ -1,5 +1,5 @@
 /* global TextEncoder */
-import { AppError } from '../AppError';
+import { AppError } from './AppError';
 
 // With the `u` flag, the surrogate range matches only unpaired surrogates.
 const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
@@ -15,13 +15,24 @@ export function toSingleLine(text) {
     .trim();
 }
 
-/** Throws `errorCode` when `text` has more than `maxLength` code points. */
+/** A name, label or caption as it is stored: composed, with single spaces. */
+export function normalizeName(text) {
+  return text
+    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
+    .trim()
+    .normalize('NFC');
+}
+
+/** Counts composed code points, so that `é` is one however it was typed. */
+export const getTextLength = text => [...text.normalize('NFC')].length;
+
+/** Throws `errorCode` when `getTextLength(text)` exceeds `maxLength`. */
 export function assertMaxLength(text, maxLength, errorCode) {
-  const length = text.length > maxLength ? [...text].length : text.length;
+  const length = text.length > maxLength ? getTextLength(text) : text.length;
   if (length > maxLength) {
     throw new AppError(
       errorCode,
-      `Text length ${length} exceeds maximum ${maxLength}`,
+      `Text length ${length} exceeds ${maxLength}`,
       { details: { length, maxLength } },
     );
   }
