@@ -13,6 +13,8 @@
  * Any write that changes an entry's text, tags, mood, date, photos, favorite
  * or collections must go through `withReindex`.
  */
+import chunk from 'lodash/chunk';
+import uniq from 'lodash/uniq';
 import { parseQuery, tokenizeText } from '../../domain/journal/searchTerms';
 import { buildForIds } from './sql';
 
@@ -29,6 +31,11 @@ const LABELS = {
   symbol: '§s',
   runEnd: '§r',
 };
+
+// A pasted page is split up: FTS4 limits an expression's size, and SQLite skips
+// the later expressions when the first matches nothing.
+const MAX_EXPRESSION_TERM_COUNT = 64;
+const MAX_PHRASE_LENGTH = 32;
 
 // The FTS tokenizer splits at ASCII punctuation, so label values carry none.
 const createLabel = (name, value) =>
@@ -111,20 +118,29 @@ export function buildIndexMerge() {
   ];
 }
 
-function encodeQueryTerm({ kind, forms }) {
-  if (kind === 'word') {
-    return `${forms[0]}*`;
+/** Rewrites the index, which until then holds the words of removed rows. */
+export function buildIndexRewrite() {
+  return [
+    "INSERT INTO entry_search_index (entry_search_index) VALUES ('optimize')",
+    [],
+  ];
+}
+
+function encodeQueryTerms({ kind, forms }) {
+  if (kind === 'run') {
+    return chunk(forms, MAX_PHRASE_LENGTH).map(part => `"${part.join(' ')}"`);
   }
-  return kind === 'symbol' ? encodeSymbol(forms[0]) : `"${forms.join(' ')}"`;
+  return [kind === 'word' ? `${forms[0]}*` : encodeSymbol(forms[0])];
 }
 
 /** Returns groups of terms. An entry must have one term of every group. */
 function getTermGroups(filter) {
   const createLabels = (name, values) =>
     (values ?? []).filter(Boolean).map(value => createLabel(name, value));
+  const queryTerms = uniq(parseQuery(filter.query).flatMap(encodeQueryTerms));
   const tagLabels = createLabels('tag', filter.tagIds);
   return [
-    ...parseQuery(filter.query).map(term => [encodeQueryTerm(term)]),
+    ...queryTerms.map(term => [term]),
     ...(filter.tagMatch === 'all'
       ? tagLabels.map(label => [label])
       : [tagLabels]),
@@ -146,11 +162,13 @@ function getMatchExpressions(filter) {
   const groups = getTermGroups(filter);
   const requiredTerms = groups.filter(group => group.length === 1).flat();
   const expressions = [
-    requiredTerms.join(' '),
+    ...chunk(requiredTerms, MAX_EXPRESSION_TERM_COUNT).map(terms =>
+      terms.join(' '),
+    ),
     ...groups
       .filter(group => group.length > 1)
       .map(group => group.join(' OR ')),
-  ].filter(Boolean);
+  ];
   return expressions.length > 0 ? expressions : [LABELS.all];
 }
 

@@ -6,6 +6,9 @@ export const EXCERPT_LENGTH = 160;
 // Short enough that the match falls on the first line of a list row.
 const LEADING_CONTEXT_LENGTH = 18;
 const ELLIPSIS = '…';
+// These keep the pattern small whatever is pasted into the search field.
+const MAX_HIGHLIGHTED_TERM_COUNT = 32;
+const MAX_LITERAL_LENGTH = 32;
 
 function matchRun({ forms, offsets, end }, term) {
   return forms.flatMap((_, index) =>
@@ -36,10 +39,11 @@ function matchToken(token, term) {
  * tokenizing a whole entry.
  */
 export function compileQuery(query) {
-  const terms = parseQuery(query);
+  const terms = parseQuery(query).slice(0, MAX_HIGHLIGHTED_TERM_COUNT);
   const literals = terms.map(
     ({ kind, forms }) =>
-      (kind === 'word' ? '(?<![a-z0-9])' : '') + escapeRegExp(forms[0]),
+      (kind === 'word' ? '(?<![a-z0-9])' : '') +
+      escapeRegExp(forms[0].slice(0, MAX_LITERAL_LENGTH)),
   );
   const pattern = new RegExp(
     `(?:${literals.join('|')}|['\\u0080-\\uffff])\\S*`,

@@ -12,10 +12,13 @@ import {
   getMaxEditCount,
   listFirstLetterVariants,
 } from '../../domain/journal/spelling';
+import { normalizeName, removeUnstorableCharacters } from '../../domain/text';
 
 const RECENT_SEARCHES_SETTING = { key: 'recentSearches', defaultValue: [] };
 const MAX_RECENT_SEARCH_COUNT = 8;
 const MAX_CORRECTED_WORD_COUNT = 2;
+// A longer query was pasted, and each of its words would cost a lookup.
+const MAX_CORRECTED_QUERY_LENGTH = 200;
 const RELAXABLE_FILTER_NAMES = [
   'month',
   'tagIds',
@@ -57,6 +60,9 @@ export function createSearchSuggestions({ database, settings }) {
   }
 
   async function suggestSpelling(filter) {
+    if (filter.query?.length > MAX_CORRECTED_QUERY_LENGTH) {
+      return null;
+    }
     const unknownWords = await listUnknownWords(filter.query);
     if (
       unknownWords.length === 0 ||
@@ -64,7 +70,7 @@ export function createSearchSuggestions({ database, settings }) {
     ) {
       return null;
     }
-    let { query } = filter;
+    let query = removeUnstorableCharacters(filter.query);
     // Replacing from the end keeps the earlier offsets valid.
     for (const { forms, start, end } of unknownWords.reverse()) {
       const correction = await correctWord(forms[0]);
@@ -113,7 +119,7 @@ export function createSearchSuggestions({ database, settings }) {
     listRecentSearches,
 
     addRecentSearch(input) {
-      const query = input.trim().replace(/\s+/g, ' ');
+      const query = normalizeName(input);
       if (query !== '') {
         saveRecentSearches(
           [query, ...listOtherSearches(query)].slice(
