@@ -14,6 +14,8 @@ export async function openDatabase(databaseAdapter) {
   const connection = await databaseAdapter.open();
   try {
     await connection.query('PRAGMA foreign_keys = ON');
+    // Without it, deleted writing stays readable in the file's free pages.
+    await connection.query('PRAGMA secure_delete = ON');
     await migrate(connection, MIGRATIONS);
   } catch (error) {
     await connection.close();

@@ -17,6 +17,7 @@ import {
 } from '../../database/journal/entryRecords';
 import { buildNoteErasure } from '../../database/journal/favorites';
 import { listPhotosByOwner } from '../../database/journal/photos';
+import { buildIndexRewrite } from '../../database/journal/searchIndex';
 import { buildSetDeleted } from '../../database/journal/sql';
 import { loadEntryRows, loadPage } from './entryRows';
 
@@ -60,6 +61,7 @@ export function createEntryDeletion({
         conflicts.map(({ id }) => id),
         nowMs,
       ),
+      ...(ids.length > 0 ? [buildIndexRewrite()] : []),
     ];
   }
 

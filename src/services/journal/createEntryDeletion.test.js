@@ -1,3 +1,4 @@
+/* global TextDecoder */
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import {
   importTestPhoto,
@@ -83,4 +84,18 @@ test('deletes results beyond the first page, and pages through them', async () =
   expect(
     new Set([...first.entries, ...second.entries].map(({ id }) => id)).size,
   ).toBe(60);
+});
+
+test('an erased entry leaves none of its words in the database file', async () => {
+  const { journal, platform } = await createTestServices();
+  await journal.saveEntry({ body: 'kept' });
+  const { id } = await journal.saveEntry({ body: 'confession '.repeat(1000) });
+  await journal.deleteEntries({ entryIds: [id] });
+
+  await journal.eraseEntries([id]);
+
+  const fileText = new TextDecoder().decode(platform.database.exportBytes());
+  expect(['kept', 'fession'].filter(word => fileText.includes(word))).toEqual([
+    'kept',
+  ]);
 });
