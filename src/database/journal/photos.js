@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
-import { buildForIds, buildForRows, queryByIds } from './sql';
+import { buildForIds, buildForRows, queryByIds, queryIds } from './sql';
 
 export const PHOTO_FIELDS = `photos.id, path, width, height,
   CASE WHEN is_downloaded THEN 'ready' ELSE 'remote' END AS state`;
@@ -16,6 +16,14 @@ export async function listPhotosByOwner(database, ownerIds) {
   );
   return mapValues(groupBy(rows, 'ownerId'), ownerRows =>
     ownerRows.map(({ ownerId, ...photo }) => photo),
+  );
+}
+
+export function filterStoredPhotoIds(database, ids) {
+  return queryIds(
+    database,
+    ids,
+    list => `SELECT id FROM photos WHERE id IN (${list})`,
   );
 }
 

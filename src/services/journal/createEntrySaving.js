@@ -6,6 +6,7 @@ import {
   buildEntryWrites,
   getEntryRecords,
 } from '../../database/journal/entryRecords';
+import { filterStoredPhotoIds } from '../../database/journal/photos';
 import { buildIndexMerge } from '../../database/journal/searchIndex';
 import { listTagRecords } from '../../database/journal/tags';
 import { createTimestamp } from '../../domain/journal/entryDate';
@@ -63,11 +64,20 @@ export function createEntrySaving({ platform, database, writer, reading }) {
    * Returns `{ record, conflict }` to store, or null when `fields` change
    * nothing. Writing that the caller replaces unseen is kept as the conflict.
    */
-  function applyInput({ id, fields, baseRevision }, previous, tags) {
+  function applyInput(
+    { id, fields, baseRevision },
+    previous,
+    { tags, storedPhotoIds },
+  ) {
     const base = previous ?? createRecord(id);
     const record = { ...base, ...fields };
     if (fields.tagIds) {
       record.tagIds = applyTagSelection(base.tagIds, fields.tagIds, tags);
+    }
+    if (fields.photoIds) {
+      record.photoIds = fields.photoIds.filter(photoId =>
+        storedPhotoIds.has(photoId),
+      );
     }
     if (isEqual(record, previous)) {
       return null;
@@ -86,14 +96,23 @@ export function createEntrySaving({ platform, database, writer, reading }) {
     };
   }
 
+  /** The stored tags and photos. A save ignores an ID that is not among them. */
+  async function loadReferences(inputs) {
+    const photoIds = inputs.flatMap(({ fields }) => fields.photoIds ?? []);
+    return {
+      tags: inputs.some(({ fields }) => fields.tagIds)
+        ? await listTagRecords(database)
+        : [],
+      storedPhotoIds: new Set(await filterStoredPhotoIds(database, photoIds)),
+    };
+  }
+
   async function planSave(inputs, nowMs, { skipsBlankEntries }) {
     const previousRecords = await getEntryRecords(
       database,
       inputs.map(({ id }) => id),
     );
-    const tags = inputs.some(({ fields }) => fields.tagIds)
-      ? await listTagRecords(database)
-      : [];
+    const references = await loadReferences(inputs);
     const savedInputs = inputs.filter(
       ({ id, fields }) =>
         !skipsBlankEntries ||
@@ -101,7 +120,9 @@ export function createEntrySaving({ platform, database, writer, reading }) {
         !isBlankEntry({ ...EMPTY_ENTRY_FIELDS, ...fields }),
     );
     const outcomes = savedInputs
-      .map(input => applyInput(input, previousRecords.get(input.id), tags))
+      .map(input =>
+        applyInput(input, previousRecords.get(input.id), references),
+      )
       .filter(Boolean);
     const records = outcomes.map(({ record }) => record);
     const favoritePlans = await Promise.all(

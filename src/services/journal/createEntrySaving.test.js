@@ -167,3 +167,18 @@ test('writing in an entry that was deleted meanwhile restores it', async () => {
 
   expect(await listTitles(journal)).toEqual(['One two']);
 });
+
+test('counts a decomposed accent as one character of the title', async () => {
+  const { journal } = await createTestServices();
+  const title = 'e\u0301'.repeat(120);
+
+  expect(await journal.saveEntry({ title })).toMatchObject({ title });
+});
+
+test('does not count a photo ID that is not stored', async () => {
+  const { journal } = await createTestServices();
+
+  await journal.saveEntry({ photoIds: ['unknown'] });
+
+  expect(await journal.countPhotos()).toBe(0);
+});
