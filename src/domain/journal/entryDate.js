@@ -1,16 +1,20 @@
 import { format } from 'date-fns/format';
 import { isLeapYear } from 'date-fns/isLeapYear';
 import { parseISO } from 'date-fns/parseISO';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { AppError } from '../AppError';
 
 // An entry's `createdAt` is ISO 8601 with the UTC offset it was written in, so
 // its own day and time are read from the text, never through the device zone.
 const TIMESTAMP_PATTERN =
-  /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):\d\d(:\d\d(\.\d+)?)?(?<offset>Z|[+-][01]\d:\d\d)$/;
+  /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):\d\d(:\d\d(\.\d+)?)?(?<offset>Z|[+-][01]\d(:?[0-5]\d)?)$/;
 const WALL_CLOCK_FORMAT = "yyyy-MM-dd'T'HH:mm:ss.SSS";
 
 export const getEntryDay = createdAt => createdAt.slice(0, 10);
 export const getEntryMonth = createdAt => createdAt.slice(0, 7);
+
+const getUtcOffset = createdAt =>
+  TIMESTAMP_PATTERN.exec(createdAt).groups.offset;
 
 /** Returns epoch milliseconds. */
 export function parseTimestamp(createdAt) {
@@ -52,13 +56,12 @@ export function formatEntryTime(createdAt) {
 
 /** A device-zone Date that shows the entry's own day and time in a picker. */
 export function toPickerDate(createdAt) {
-  return parseISO(createdAt.slice(0, 16));
+  return toZonedTime(parseTimestamp(createdAt), getUtcOffset(createdAt));
 }
 
 /** The picked day and time, in the UTC offset of `previousCreatedAt`. */
 export function fromPickerDate(date, previousCreatedAt) {
-  const { offset } = TIMESTAMP_PATTERN.exec(previousCreatedAt).groups;
-  return format(date, WALL_CLOCK_FORMAT) + offset;
+  return format(date, WALL_CLOCK_FORMAT) + getUtcOffset(previousCreatedAt);
 }
 
 /** The 'MM-dd' dates remembered on `day`: 29 February falls on the 28th. */

@@ -43,6 +43,15 @@ test('keeps the entry offset when the picker changes the day', () => {
   expect(fromPickerDate(date, createdAt)).toBe('2026-03-02T07:30:00.000+08:00');
 });
 
+test.each(['Z', '+08:00', '+0545', '-03'])(
+  'gives the picker the entry’s own time at offset %s',
+  offset => {
+    expect(toPickerDate(`2026-03-01T07:30${offset}`)).toEqual(
+      new Date(2026, 2, 1, 7, 30),
+    );
+  },
+);
+
 test.each([
   '2026-03-01T07:30',
   '2026-02-30T07:30Z',
