@@ -10,7 +10,7 @@ export const buildSaveReceivedPlant = ({
   payload,
   updatedAt,
   deletedAt = null,
-  version,
+  baseVersion,
 }) => [
   `INSERT OR REPLACE INTO plants
     (id, species_id, slot, planted_at, updated_at, deleted_at, sync_state, base_version)
@@ -22,6 +22,6 @@ export const buildSaveReceivedPlant = ({
     payload.plantedAt,
     updatedAt,
     deletedAt,
-    version,
+    baseVersion,
   ],
 ];

@@ -111,9 +111,7 @@ const PLANT_TYPE = {
     }),
   }),
   planAdoption: (_, records) => ({
-    statements: records.map(record =>
-      buildSaveReceivedPlant({ ...record, version: record.baseVersion }),
-    ),
+    statements: records.map(buildSaveReceivedPlant),
   }),
 };
 

@@ -205,7 +205,7 @@ describe('arranging', () => {
 describe('synced plants', () => {
   const receivePlant = (id, payload) =>
     services.database.executeBatch([
-      buildSaveReceivedPlant({ id, payload, updatedAt: 9e12, version: 7 }),
+      buildSaveReceivedPlant({ id, payload, updatedAt: 9e12, baseVersion: 7 }),
     ]);
   const getRow = async id =>
     (

@@ -1,4 +1,23 @@
+import { POMODORO_SETTING } from '../../constants/focus';
+import {
+  ISLAND_NAME_SETTING,
+  ISLAND_THEME_SETTING,
+} from '../../constants/island';
 import { getAdoptedState, planExchange } from '../../domain/sync/planExchange';
+
+const SYNCED_SETTINGS = [
+  ISLAND_NAME_SETTING,
+  ISLAND_THEME_SETTING,
+  POMODORO_SETTING,
+];
+
+/** A received record must not reach a device setting, such as the lock. */
+const isSyncedSetting = ({ id, payload }) =>
+  payload?.value !== null &&
+  SYNCED_SETTINGS.some(
+    ({ key, defaultValue }) =>
+      key === id && typeof payload?.value === typeof defaultValue,
+  );
 
 /**
  * The record store of synced settings. They live outside SQLite, so each plan
@@ -42,7 +61,7 @@ export function createSettingStore(settings) {
 
     planResponse(exchange) {
       const { updatedStates, adoptedRecords } = planExchange(
-        exchange,
+        { ...exchange, changes: exchange.changes.filter(isSyncedSetting) },
         new Map(listStates().map(state => [state.id, state])),
       );
       const adoptedStates = adoptedRecords.map(record => ({
