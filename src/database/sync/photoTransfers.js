@@ -26,6 +26,13 @@ export function listDownloads(database) {
   );
 }
 
+/** The photos that should be both on this device and on the server. */
+export function listMirroredPhotos(database) {
+  return database.query(
+    "SELECT id, path FROM photos WHERE is_downloaded = 1 AND upload_state = 'uploaded'",
+  );
+}
+
 export async function countPhotoTransfers(database) {
   const countWhere = condition =>
     `(SELECT count(*) FROM photos WHERE ${condition} AND ${IS_REFERENCED})`;
@@ -42,9 +49,9 @@ export const buildUploadState = (id, state) => [
   [state, id],
 ];
 
-export const buildMarkDownloaded = id => [
-  'UPDATE photos SET is_downloaded = 1 WHERE id = ?',
-  [id],
+export const buildDownloadState = (id, isDownloaded) => [
+  'UPDATE photos SET is_downloaded = ? WHERE id = ?',
+  [isDownloaded, id],
 ];
 
 export const buildUploadReset = () => [

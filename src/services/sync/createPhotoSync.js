@@ -1,9 +1,10 @@
 import sortBy from 'lodash/sortBy';
 import {
-  buildMarkDownloaded,
+  buildDownloadState,
   buildUploadState,
   getNextUpload,
   listDownloads,
+  listMirroredPhotos,
 } from '../../database/sync/photoTransfers';
 import { PHOTO_DIRECTORY } from '../../domain/journal/photoPath';
 
@@ -31,9 +32,11 @@ export function createPhotoSync({
   const notFoundCounts = new Map();
   const downloadListeners = new Set();
   let rejectionCode = null;
+  let hasCheckedFiles = false;
 
-  const commit = statement =>
-    database.runExclusive(() => database.executeBatch([statement]));
+  const getDirectory = () => journal.getPhotoPath({ path: PHOTO_DIRECTORY });
+  const commit = statements =>
+    database.runExclusive(() => database.executeBatch(statements));
   const refreshScreens = () => changes.publish('journal', { source: 'sync' });
 
   /** Resolves with the photo's new upload state. */
@@ -56,9 +59,7 @@ export function createPhotoSync({
 
   /** Resolves with false when the server does not have the photo yet. */
   async function downloadPhoto(photo) {
-    await platform.files.makeDirectory(
-      journal.getPhotoPath({ path: PHOTO_DIRECTORY }),
-    );
+    await platform.files.makeDirectory(getDirectory());
     try {
       await account.api.downloadImage(
         `/photos/${photo.id}`,
@@ -71,13 +72,28 @@ export function createPhotoSync({
       notFoundCounts.set(photo.id, (notFoundCounts.get(photo.id) ?? 0) + 1);
       return false;
     }
-    await commit(buildMarkDownloaded(photo.id));
+    await commit([buildDownloadState(photo.id, true)]);
     downloadListeners.forEach(listener => listener());
     onChange();
     return true;
   }
 
+  /** Queues the download of each uploaded photo whose file is gone. */
+  async function requeueLostFiles() {
+    const photos = await listMirroredPhotos(database);
+    const names = await platform.files.listDirectory(getDirectory());
+    const paths = new Set(names.map(name => `${PHOTO_DIRECTORY}/${name}`));
+    const lostPhotos = photos.filter(({ path }) => !paths.has(path));
+    if (lostPhotos.length > 0) {
+      await commit(lostPhotos.map(({ id }) => buildDownloadState(id, false)));
+    }
+  }
+
   async function downloadPhotos(shouldContinue) {
+    if (!hasCheckedFiles) {
+      await requeueLostFiles();
+      hasCheckedFiles = true;
+    }
     const queue = sortBy(
       await listDownloads(database),
       ({ id }) => notFoundCounts.get(id) ?? 0,
@@ -119,7 +135,7 @@ export function createPhotoSync({
     async uploadPhotos(shouldContinue) {
       let photo;
       while ((photo = await getNextUpload(database)) && shouldContinue()) {
-        await commit(buildUploadState(photo.id, await uploadPhoto(photo)));
+        await commit([buildUploadState(photo.id, await uploadPhoto(photo))]);
         onChange();
       }
     },

@@ -61,6 +61,20 @@ test('a photo is a placeholder until the other device has uploaded it', async ()
   );
 });
 
+test('a lost photo file is downloaded again after a restart', async () => {
+  const { first } = await launchDevicePair(server);
+  const { photos } = await saveEntryWithPhotos(first, 1);
+  const expectedBytes = readPhotoBytes(first, photos[0]);
+  await first.sync.syncNow();
+  await first.dispose();
+  await first.platform.files.remove(first.journal.getPhotoPath(photos[0]));
+
+  const relaunched = await server.launchGuest(first.platform);
+  await relaunched.sync.downloadMissingPhotos();
+
+  expect(readPhotoBytes(relaunched, photos[0])).toEqual(expectedBytes);
+});
+
 test('queued uploads survive a restart', async () => {
   const { first } = await launchDevicePair(server);
   const restoreNetwork = interceptRequests(first, '/photos/', failRequest);
