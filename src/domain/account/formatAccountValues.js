@@ -1,4 +1,5 @@
-import { format, isSameDay } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
 
 const BYTES_PER_MEGABYTE = 1024 ** 2;
 const BYTES_PER_GIGABYTE = 1024 ** 3;

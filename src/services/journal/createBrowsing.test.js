@@ -38,6 +38,15 @@ test('filters by the entry’s own month', async () => {
   ]);
 });
 
+test('puts an entry written at midnight on its own calendar day', async () => {
+  const { journal } = await createTestServices();
+  await journal.saveEntry({ createdAt: '2025-11-03T00:00+01:00' });
+
+  const days = await journal.getCalendarMonth({ month: '2025-11' });
+
+  expect(Object.keys(days)).toEqual(['2025-11-03']);
+});
+
 test('counts months with the other filters applied', async () => {
   const { journal, sea } = await createJournal();
 
