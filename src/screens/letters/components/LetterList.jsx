@@ -31,8 +31,9 @@ function NotificationNotice() {
   const { t } = useTranslation();
   const [isDismissed, setIsDismissed] = useSetting(NOTICE_DISMISSED_SETTING);
   const isDenied = useAreNotificationsDenied(useIsPro());
+  const isConnected = useConnection() === 'connected';
 
-  return isDenied && !isDismissed ? (
+  return isDenied && isConnected && !isDismissed ? (
     <PermissionBanner
       className="mb-3"
       message={t('letters.notices.notificationsDenied')}
