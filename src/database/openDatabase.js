@@ -27,6 +27,9 @@ export async function openDatabase(databaseAdapter) {
     query: connection.query,
     executeBatch: connection.executeBatch,
     runExclusive: write => writeMutex.runExclusive(write),
+    /** Commits a write that reads nothing first. */
+    commit: statements =>
+      writeMutex.runExclusive(() => connection.executeBatch(statements)),
     close: () => writeMutex.runExclusive(connection.close),
   };
 }

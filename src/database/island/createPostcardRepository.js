@@ -2,8 +2,7 @@ const SELECT_POSTCARDS =
   'SELECT id, caption, width, height, created_at AS createdAt FROM postcards';
 
 export function createPostcardRepository(database) {
-  const runWrite = (sql, parameters) =>
-    database.runExclusive(() => database.executeBatch([[sql, parameters]]));
+  const runWrite = (sql, parameters) => database.commit([[sql, parameters]]);
 
   return {
     listPostcards: () =>

@@ -1,7 +1,4 @@
 export function createFriendRepository(database) {
-  const runWrite = statements =>
-    database.runExclusive(() => database.executeBatch(statements));
-
   return {
     listFriends: (accountId, status) =>
       database.query(
@@ -16,7 +13,7 @@ export function createFriendRepository(database) {
       ),
 
     replaceFriends: (accountId, friends) =>
-      runWrite([
+      database.commit([
         ['DELETE FROM friends WHERE account_id = ?', [accountId]],
         ...friends.map(({ userId, displayName, themeId, status }, position) => [
           `INSERT INTO friends
@@ -27,6 +24,8 @@ export function createFriendRepository(database) {
       ]),
 
     deleteFriends: accountId =>
-      runWrite([['DELETE FROM friends WHERE account_id = ?', [accountId]]]),
+      database.commit([
+        ['DELETE FROM friends WHERE account_id = ?', [accountId]],
+      ]),
   };
 }

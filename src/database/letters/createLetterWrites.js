@@ -47,8 +47,7 @@ function buildSaveServerLetter(accountId, letter) {
 }
 
 export function createLetterWrites(database) {
-  const runWrite = (...statements) =>
-    database.runExclusive(() => database.executeBatch(statements));
+  const runWrite = (...statements) => database.commit(statements);
 
   const updateLetter = ({ accountId, id }, assignments, values = []) =>
     runWrite([

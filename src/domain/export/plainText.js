@@ -1,8 +1,7 @@
-import { parseBody } from '../journal/body';
+import { INLINE_TAGS, parseBody } from '../journal/body';
 import { removeUnansweredPrompts } from '../journal/sections';
 
 const ENTRY_SEPARATOR = '─'.repeat(32);
-const INLINE_TAGS = ['b', 'i'];
 
 /** One line for each block of `html`, with list markers and quote marks. */
 function convertBody(html) {
@@ -48,7 +47,7 @@ function convertBody(html) {
   for (const { type, name, text } of parseBody(html)) {
     if (type === 'text') {
       line += text;
-    } else if (!INLINE_TAGS.includes(name)) {
+    } else if (!INLINE_TAGS.has(name)) {
       endLine();
       (type === 'open' ? openBlock : closeBlock)(name);
     }

@@ -17,7 +17,7 @@ const ALLOWED_TAGS = new Map([
   ['strong', 'b'],
   ['em', 'i'],
 ]);
-const INLINE_TAGS = new Set(['b', 'i']);
+export const INLINE_TAGS = new Set(['b', 'i']);
 // Any other tag is dropped and its text kept, except for these two kinds.
 const HIDDEN_CONTENT_TAGS = new Set(['script', 'style', 'title', 'template']);
 const LINE_BREAKING_TAGS = new Set(

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { ignoreAppError } from '../../api/apiErrors';
 import { createApiClient } from '../../api/createApiClient';
 import { getCachedExpiry } from '../../domain/account/getCachedExpiry';
+import { logFailure } from '../logFailure';
 import { subscribeToResume } from '../subscribeToResume';
 import { createRevocationQueue } from './createRevocationQueue';
 import { createSessionStore } from './createSessionStore';
@@ -67,6 +68,10 @@ export function createAccountService(services) {
     }
   }
 
+  /** A keychain that cannot be read keeps its tokens for the next attempt. */
+  const flushRevocations = () =>
+    revocations.flush().catch(logFailure('Revoking session tokens'));
+
   /** @param {Schemas['Session']} newSession */
   async function startSession(newSession) {
     // Another account's Pro must not start a sync for this one.
@@ -123,7 +128,7 @@ export function createAccountService(services) {
         await revocations.add(token);
       }
       await endSession();
-      await revocations.flush();
+      await flushRevocations();
     },
 
     async deleteAccount() {
@@ -144,7 +149,7 @@ export function createAccountService(services) {
     onLaunch() {
       unsubscribers = [
         subscribeToResume(platform, () => {
-          revocations.flush();
+          flushRevocations();
           refreshInBackground();
         }),
         changes.subscribe(({ topic, hasExpired }) => {
@@ -157,7 +162,7 @@ export function createAccountService(services) {
           }
         }),
       ];
-      revocations.flush();
+      flushRevocations();
       refreshInBackground();
     },
 

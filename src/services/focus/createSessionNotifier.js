@@ -11,6 +11,7 @@ import {
   formatTimeOfDay,
 } from '../../localization/formatDuration';
 import { i18n } from '../../localization/i18n';
+import { logFailure } from '../logFailure';
 
 const getAlertId = phaseIndex => `focus-phase-${phaseIndex}`;
 const ALERT_IDS = Array.from(
@@ -84,19 +85,17 @@ function describeAlert(session, { index, endsAt }) {
 }
 
 /** The timer keeps working when the system refuses a notification call. */
-const logFailure =
+const withFailureLog =
   notify =>
   (...parameters) =>
-    notify(...parameters).catch(error =>
-      console.warn(`Focus notification failed: ${error.message}`),
-    );
+    notify(...parameters).catch(logFailure('A focus notification'));
 
 /** Mirrors a session in the lock-screen timer and the phase-end alerts. */
 export function createSessionNotifier({ platform, settings }) {
   const { notifications, timerNotification, clock } = platform;
 
   return {
-    requestPermissionOnce: logFailure(async () => {
+    requestPermissionOnce: withFailureLog(async () => {
       if (!settings.get(PERMISSION_REQUESTED_SETTING)) {
         await notifications.requestPermission();
         settings.set(PERMISSION_REQUESTED_SETTING, true);
@@ -104,13 +103,13 @@ export function createSessionNotifier({ platform, settings }) {
     }),
 
     /** `nowMs` is a time at which `session` was not over. */
-    showTimer: logFailure(async (session, nowMs) =>
+    showTimer: withFailureLog(async (session, nowMs) =>
       timerNotification.show(describeTimer(session, nowMs)),
     ),
-    cancelTimer: logFailure(async () => timerNotification.cancel()),
+    cancelTimer: withFailureLog(async () => timerNotification.cancel()),
 
     /** All phases are scheduled at once, because the app may be killed. */
-    scheduleAlerts: logFailure(async session => {
+    scheduleAlerts: withFailureLog(async session => {
       if (isRunning(session)) {
         const phases = listUpcomingPhases(session, clock.now());
         await Promise.all(
@@ -121,7 +120,7 @@ export function createSessionNotifier({ platform, settings }) {
       }
     }),
 
-    cancelAlerts: logFailure(async () => {
+    cancelAlerts: withFailureLog(async () => {
       await notifications.cancelScheduled(ALERT_IDS);
       await notifications.dismiss(ALERT_IDS);
     }),

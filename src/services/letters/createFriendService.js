@@ -1,10 +1,10 @@
 import { createFriendRepository } from '../../database/letters/createFriendRepository';
 import { parseIslandCode } from '../../domain/letters/islandCode';
+import { logFailure } from '../logFailure';
 import { subscribeToResume } from '../subscribeToResume';
 import {
   createAccountTask,
   getAccountId,
-  logFailure,
   publishCorrespondence,
   subscribeToSession,
 } from './accountScope';

@@ -1,6 +1,6 @@
 import { LOCK_ENABLED_SETTING } from '../../constants/lock';
 import { i18n } from '../../localization/i18n';
-import { logFailure } from './accountScope';
+import { logFailure } from '../logFailure';
 
 const MAX_NOTIFICATIONS_PER_PAGE = 5;
 const PERMISSION_REQUESTED_SETTING = {

@@ -1,10 +1,10 @@
 import { LETTER_PAGE_SIZE } from '../../constants/letters';
 import { createLetterQueries } from '../../database/letters/createLetterQueries';
 import { createLetterWrites } from '../../database/letters/createLetterWrites';
+import { logFailure } from '../logFailure';
 import { subscribeToResume } from '../subscribeToResume';
 import {
   getAccountId,
-  logFailure,
   publishCorrespondence,
   subscribeToSession,
 } from './accountScope';

@@ -35,8 +35,6 @@ export function createPhotoSync({
   let hasCheckedFiles = false;
 
   const getDirectory = () => journal.getPhotoPath({ path: PHOTO_DIRECTORY });
-  const commit = statements =>
-    database.runExclusive(() => database.executeBatch(statements));
   const refreshScreens = () => changes.publish('journal', { source: 'sync' });
 
   /** Resolves with the photo's new upload state. */
@@ -72,7 +70,7 @@ export function createPhotoSync({
       notFoundCounts.set(photo.id, (notFoundCounts.get(photo.id) ?? 0) + 1);
       return false;
     }
-    await commit([buildDownloadState(photo.id, true)]);
+    await database.commit([buildDownloadState(photo.id, true)]);
     downloadListeners.forEach(listener => listener());
     onChange();
     return true;
@@ -85,7 +83,9 @@ export function createPhotoSync({
     const paths = new Set(names.map(name => `${PHOTO_DIRECTORY}/${name}`));
     const lostPhotos = photos.filter(({ path }) => !paths.has(path));
     if (lostPhotos.length > 0) {
-      await commit(lostPhotos.map(({ id }) => buildDownloadState(id, false)));
+      await database.commit(
+        lostPhotos.map(({ id }) => buildDownloadState(id, false)),
+      );
     }
   }
 
@@ -135,7 +135,9 @@ export function createPhotoSync({
     async uploadPhotos(shouldContinue) {
       let photo;
       while ((photo = await getNextUpload(database)) && shouldContinue()) {
-        await commit([buildUploadState(photo.id, await uploadPhoto(photo))]);
+        await database.commit([
+          buildUploadState(photo.id, await uploadPhoto(photo)),
+        ]);
         onChange();
       }
     },
