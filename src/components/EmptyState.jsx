@@ -1,12 +1,11 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { AppText } from './AppText';
-
-const SHORT_SCREEN_HEIGHT = 700;
 
 /** An illustration, a title and one sentence. `children` are its actions. */
 export function EmptyState({ Illustration, title, message, children }) {
-  const { height } = useWindowDimensions();
-  const artWidth = height < SHORT_SCREEN_HEIGHT ? 152 : 260;
+  const isShort = useIsShortScreen();
+  const artWidth = isShort ? 152 : 260;
 
   return (
     <View className="grow items-center justify-center px-4 py-4">

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const NARROW_SCREEN_WIDTH = 360;
+const NARROW_SCREEN_WIDTH = 370;
 
 /** Whether a line holds little text: on a small phone, or with large type. */
 export function useIsNarrowScreen() {

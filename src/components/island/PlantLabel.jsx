@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useScreenSize } from '../../hooks/island/useScreenSize';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { AppText } from '../AppText';
 
 const COMPACT_TEXT = { fontSize: 11, lineHeight: 14, letterSpacing: -0.2 };
@@ -10,7 +10,7 @@ const COMPACT_TEXT = { fontSize: 11, lineHeight: 14, letterSpacing: -0.2 };
  */
 export function PlantLabel({ speciesId, stage }) {
   const { t } = useTranslation();
-  const { isNarrow } = useScreenSize();
+  const isNarrow = useIsNarrowScreen();
   const textProps = {
     variant: 'caption',
     numberOfLines: 1,

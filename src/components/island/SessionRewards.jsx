@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getMinToNextStage, isFullyGrown } from '../../domain/island/growth';
 import { useGarden, useSessionRewards } from '../../hooks/island/useGarden';
-import { useScreenSize } from '../../hooks/island/useScreenSize';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatDuration } from '../../localization/formatDuration';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -111,7 +111,7 @@ function SeedProgress({ earnedSeedCount }) {
 /** What a completed session did for the garden, around the heading `title`. */
 export function SessionRewards({ sessionId, title }) {
   const { t } = useTranslation();
-  const { isNarrow } = useScreenSize();
+  const isNarrow = useIsNarrowScreen();
   const { data: rewards } = useSessionRewards(sessionId);
   const otherPlants =
     rewards?.grownPlants.filter(

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IslandScene } from '../../components/island/IslandScene';
 import { PlantSeedSheet } from '../../components/island/PlantSeedSheet';
 import { useGarden } from '../../hooks/island/useGarden';
-import { useScreenSize } from '../../hooks/island/useScreenSize';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { PlantSheet } from '../garden/components/PlantSheet';
 import { IslandActions } from './components/IslandActions';
 import { IslandGreeting } from './components/IslandGreeting';
@@ -19,7 +19,7 @@ const RAISED_TAB_CLEARANCE = 32;
 
 export function IslandScreen() {
   const { top } = useSafeAreaInsets();
-  const { isShort } = useScreenSize();
+  const isShort = useIsShortScreen();
   const bottomInset = useBottomInset();
   const { data: garden } = useGarden();
   const [openPlantId, setOpenPlantId] = useState(null);

@@ -14,12 +14,12 @@ import { ISLAND_THEMES } from '../../constants/island';
 import { useGarden } from '../../hooks/island/useGarden';
 import { useIsland } from '../../hooks/island/useIsland';
 import { useIslandTheme } from '../../hooks/island/useIslandTheme';
-import { useScreenSize } from '../../hooks/island/useScreenSize';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useIsPro } from '../../hooks/useIsPro';
 
 function ThemeCard({ theme, plants, isSelected, onPress }) {
   const { t } = useTranslation();
-  const { isNarrow } = useScreenSize();
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <View

@@ -8,7 +8,7 @@ import { IslandScene } from '../../components/island/IslandScene';
 import { SHOWCASE_PLANTS } from '../../constants/garden';
 import { WELCOME_SEEN_SETTING } from '../../constants/onboarding';
 import { useIslandTheme } from '../../hooks/island/useIslandTheme';
-import { useScreenSize } from '../../hooks/island/useScreenSize';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useSetting } from '../../hooks/useSetting';
 import { ScenePanel } from './components/ScenePanel';
 
@@ -17,7 +17,7 @@ const SCENE_OFFSET_Y = -76;
 export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  const { isShort } = useScreenSize();
+  const isShort = useIsShortScreen();
   const { textColor } = useIslandTheme();
   const [, setHasSeenWelcome] = useSetting(WELCOME_SEEN_SETTING);
 

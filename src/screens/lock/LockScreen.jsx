@@ -2,7 +2,7 @@ import { faFaceSmile } from '@fortawesome/free-regular-svg-icons/faFaceSmile';
 import { faFingerprint } from '@fortawesome/free-solid-svg-icons/faFingerprint';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import AppIcon from '../../../assets/art/brand/app-icon.svg';
 import LockIllustration from '../../../assets/art/illustrations/privacy-lock.svg';
 import { Button } from '../../components/Button';
@@ -17,17 +17,17 @@ import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useLockMethods, usePinReset } from '../../hooks/lock/useLock';
 import { useBackHandler } from '../../hooks/useBackHandler';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useSetting } from '../../hooks/useSetting';
 import { PinPad } from './components/PinPad';
 
 const APP_ICON_SIZE = 72;
-const APP_ICON_MIN_SCREEN_HEIGHT = 700;
 
 export function LockScreen() {
   const { t } = useTranslation();
   const { lock, platform } = useServices();
   const { isDark } = useTheme();
-  const { height } = useWindowDimensions();
+  const isShort = useIsShortScreen();
   const showToast = useToast();
   const [usesBiometrics] = useSetting(BIOMETRICS_SETTING);
   const { data: methods, error, refetch } = useLockMethods();
@@ -84,7 +84,7 @@ export function LockScreen() {
             onSubmit={lock.unlockWithPin}
             extraKey={biometricsKey}
             emblem={
-              height >= APP_ICON_MIN_SCREEN_HEIGHT && (
+              !isShort && (
                 <View className="mb-5 overflow-hidden rounded-input">
                   <AppIcon width={APP_ICON_SIZE} height={APP_ICON_SIZE} />
                 </View>

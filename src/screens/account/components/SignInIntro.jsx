@@ -1,15 +1,15 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 
 // Below this height the form needs the room when the keyboard is open.
-const MIN_ILLUSTRATED_HEIGHT = 700;
 
 export function SignInIntro({ Illustration, title, message, email }) {
-  const { height } = useWindowDimensions();
+  const isShort = useIsShortScreen();
 
   return (
     <View className="mb-2 items-center">
-      {height >= MIN_ILLUSTRATED_HEIGHT && (
+      {!isShort && (
         <View className="mb-2">
           <Illustration width={192} height={144} />
         </View>

@@ -16,9 +16,9 @@ import {
   formatEntryTime,
   getLocalDay,
 } from '../../../domain/journal/entryDate';
-import { useIsNarrowScreen } from '../../../hooks/editor/useIsNarrowScreen';
 import { useFavoriteToggle } from '../../../hooks/journal/useFavoriteToggle';
 import { useJournalQuery } from '../../../hooks/journal/useJournalQuery';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 
 function getSaveStatus({ error, fieldErrors, hasUnsavedFields, isStored }) {
   if (error || fieldErrors.title || fieldErrors.sections) {

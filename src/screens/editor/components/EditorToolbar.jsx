@@ -12,8 +12,8 @@ import { FloatingBar } from '../../../components/FloatingBar';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Touchable } from '../../../components/Touchable';
-import { useIsNarrowScreen } from '../../../hooks/editor/useIsNarrowScreen';
 import { useFloatingBarInset } from '../../../hooks/useBottomInset';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useKeyboardInset } from '../../../hooks/useKeyboardInset';
 
 const KEYBOARD_GAP = 8;

@@ -15,7 +15,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { ProBadge } from '../../../components/ProBadge';
 import { TAG_COLORS } from '../../../constants/journal';
-import { useIsNarrowScreen } from '../../../hooks/editor/useIsNarrowScreen';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 
 const [GREEN, TEAL, BLUE, PURPLE, PINK, CORAL, AMBER, OLIVE] = TAG_COLORS;
 const TILE_ALPHA_HEX = '29';

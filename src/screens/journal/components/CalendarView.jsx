@@ -1,7 +1,7 @@
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -16,6 +16,7 @@ import { useEntries } from '../../../hooks/journal/useEntries';
 import { isFilterActive } from '../../../hooks/journal/useJournalFilter';
 import { useJournalQuery } from '../../../hooks/journal/useJournalQuery';
 import { useToday } from '../../../hooks/journal/useToday';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { JournalDay } from './JournalDay';
 import { LoadError } from './LoadError';
 import { NoResults } from './NoResults';
@@ -23,7 +24,6 @@ import { ResultList } from './ResultList';
 import { useEntryRenderer } from './useEntryRenderer';
 
 // On a short screen the month fills the view and hides the day's entries.
-const SHORT_SCREEN_HEIGHT = 700;
 const DAY_SCROLL_OFFSET = 210;
 
 function EmptyDay({ isToday, isFiltered, onWrite }) {
@@ -74,11 +74,11 @@ export function CalendarView({
   const renderEntry = useEntryRenderer(selection, onOpenEntry);
 
   const listRef = useRef(null);
-  const { height } = useWindowDimensions();
+  const isShort = useIsShortScreen();
 
   function chooseDay(nextDay) {
     setChosenDay(nextDay);
-    if (height < SHORT_SCREEN_HEIGHT) {
+    if (isShort) {
       listRef.current.scrollToOffset({
         offset: DAY_SCROLL_OFFSET,
         animated: true,

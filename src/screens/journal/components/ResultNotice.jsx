@@ -1,20 +1,17 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-
-const ILLUSTRATION_MIN_SCREEN_HEIGHT = 700;
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 
 /**
  * A compact EmptyState for the space under the filters, where its actions must
  * stay above the keyboard.
  */
 export function ResultNotice({ Illustration, title, message, children }) {
-  const { height } = useWindowDimensions();
+  const isShort = useIsShortScreen();
 
   return (
     <View className="items-center px-8 pt-2">
-      {Illustration && height >= ILLUSTRATION_MIN_SCREEN_HEIGHT && (
-        <Illustration width={168} height={126} />
-      )}
+      {Illustration && !isShort && <Illustration width={168} height={126} />}
       <AppText
         role="heading"
         variant="title"

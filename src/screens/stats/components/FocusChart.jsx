@@ -5,9 +5,9 @@ import { G, Path, Text } from 'react-native-svg';
 import { CHART_COLOR } from '../../../constants/focus';
 import { FONTS } from '../../../constants/theme';
 import { useTheme } from '../../../context/ThemeContext';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { formatDuration } from '../../../localization/formatDuration';
 import { formatDay } from './formatPeriod';
-import { useIsNarrow } from './useIsNarrow';
 
 const CHART_HEIGHT = 200;
 const WIDTH_AROUND_CHART = 44;
@@ -71,7 +71,7 @@ export function FocusChart({ stats, today, onOpenDay }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const width = useWindowDimensions().width - WIDTH_AROUND_CHART;
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrowScreen();
   const { bars } = stats;
   const { unit } = stats.period;
   const { stepMin, stepCount } = getGrid(bars);

@@ -5,14 +5,14 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { formatDuration } from '../../../localization/formatDuration';
 import { FocusChart } from './FocusChart';
 import { formatPeriod } from './formatPeriod';
-import { useIsNarrow } from './useIsNarrow';
 
 export function PeriodCard({ stats, today, onShowPeriodOf, onOpenDay }) {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrowScreen();
   const { period, totalMin, firstFocusDay } = stats;
 
   return (

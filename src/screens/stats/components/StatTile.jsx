@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
-import { useIsNarrow } from './useIsNarrow';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 
 export function StatTile({ icon, tone, value, caption }) {
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <Card accessible className="flex-1 flex-row items-center gap-2.5 p-3.5">
