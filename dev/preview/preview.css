@@ -44,6 +44,15 @@ textarea,
   outline: none;
 }
 
+/* On a phone a long word wraps instead of widening its text, and icons keep
+   their size. */
+[dir='auto'] {
+  min-width: 0;
+}
+svg {
+  flex-shrink: 0;
+}
+
 /* On a phone a covered screen keeps its layout. The browser's navigator removes
    it, so lists would measure their rows as empty and lose their position. */
 [aria-hidden='true'][style*='display: none'] {

@@ -1,9 +1,10 @@
 import { Text } from 'react-native';
 
+// As in the system's text styles, the largest sizes scale the least.
 const VARIANTS = {
   timer: { sizeClass: 'text-timer', weight: 'medium' },
-  display: { sizeClass: 'text-display', weight: 'bold' },
-  title: { sizeClass: 'text-title', weight: 'bold' },
+  display: { sizeClass: 'text-display', weight: 'bold', maxFontScale: 1.4 },
+  title: { sizeClass: 'text-title', weight: 'bold', maxFontScale: 1.6 },
   heading: { sizeClass: 'text-heading', weight: 'semibold' },
   reading: { sizeClass: 'text-reading', weight: 'regular' },
   body: { sizeClass: 'text-body', weight: 'regular' },
@@ -46,6 +47,7 @@ export function AppText({
   return (
     <Text
       className={`${VARIANTS[variant].sizeClass} ${WEIGHT_CLASSES[weight]} ${COLOR_CLASSES[color]} ${className}`}
+      maxFontSizeMultiplier={VARIANTS[variant].maxFontScale}
       {...textProps}
     />
   );

@@ -16,12 +16,19 @@ const VARIANTS = {
 const DISABLED = { className: 'bg-surface-muted', color: 'textMuted' };
 const DISABLED_TEXT = { className: '', color: 'textMuted' };
 
+// Buttons sit in fixed headers and footers, which must leave room for content.
+const MAX_FONT_SCALE = 1.6;
+
 const SIZES = {
   large: { className: 'min-h-[52px] px-6', textVariant: 'heading' },
   medium: { className: 'min-h-11 px-4', textVariant: 'label' },
   small: { className: 'min-h-9 px-4', textVariant: 'label', hitSlop: 4 },
   // Aligns with the screen's padding, for a text button beside a heading.
-  inline: { className: 'min-h-11 min-w-11', textVariant: 'label' },
+  inline: {
+    className: 'min-h-11 min-w-11',
+    textVariant: 'label',
+    maxFontScale: 1.3,
+  },
 };
 
 export function Button({
@@ -37,7 +44,12 @@ export function Button({
   const { colors } = useTheme();
   const disabledLook = variant === 'text' ? DISABLED_TEXT : DISABLED;
   const look = disabled ? disabledLook : VARIANTS[variant];
-  const { className: sizeClass, textVariant, hitSlop } = SIZES[size];
+  const {
+    className: sizeClass,
+    textVariant,
+    hitSlop,
+    maxFontScale = MAX_FONT_SCALE,
+  } = SIZES[size];
 
   return (
     <Touchable
@@ -54,6 +66,7 @@ export function Button({
       <AppText
         variant={textVariant}
         color={look.color}
+        maxFontSizeMultiplier={maxFontScale}
         className="shrink text-center"
       >
         {label}

@@ -1,5 +1,6 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { View } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -20,6 +21,7 @@ export function ListRow({
   trailing,
   ...containerProps
 }) {
+  const hasLargeText = useHasLargeText();
   const Container = containerProps.onPress ? Touchable : View;
   const hasChevron = Boolean(containerProps.onPress) && trailing === undefined;
 
@@ -45,8 +47,11 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {value !== undefined && hasLargeText && (
+          <AppText color="textMuted">{value}</AppText>
+        )}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !hasLargeText && (
         <AppText color="textMuted" numberOfLines={1} className="max-w-[45%]">
           {value}
         </AppText>

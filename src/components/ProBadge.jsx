@@ -10,7 +10,12 @@ export function ProBadge() {
   return (
     <View className="flex-row items-center gap-1 rounded-pill bg-pro-surface px-2 py-[3px]">
       <Icon icon={faCrown} size={11} color="pro" />
-      <AppText variant="caption" weight="bold" color="pro">
+      <AppText
+        variant="caption"
+        weight="bold"
+        color="pro"
+        maxFontSizeMultiplier={1.3}
+      >
         {t('common.pro')}
       </AppText>
     </View>

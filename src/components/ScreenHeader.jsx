@@ -26,6 +26,7 @@ export function ScreenHeader({ title, leading, children }) {
           role="heading"
           variant="heading"
           numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
           className="max-w-[56%] shrink px-1"
         >
           {title}

@@ -38,7 +38,14 @@ export function SegmentedControl({
             {option.icon ? (
               <Icon icon={option.icon} color={color} />
             ) : (
-              <AppText variant="label" color={color} className="text-center">
+              <AppText
+                variant="label"
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.3}
+                className="text-center"
+              >
                 {option.label}
               </AppText>
             )}

@@ -9,7 +9,6 @@ export function TabHeader({ title, children }) {
         role="heading"
         variant="display"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
         className="flex-1"
       >
         {title}

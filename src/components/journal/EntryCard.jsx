@@ -63,7 +63,12 @@ function Thumbnail({ entry, size }) {
       />
       {entry.photoCount > 1 && (
         <View className="absolute bottom-1.5 right-1.5 rounded-pill bg-scrim/70 px-1.5 py-0.5">
-          <AppText variant="caption" weight="bold" color="white">
+          <AppText
+            variant="caption"
+            weight="bold"
+            color="white"
+            maxFontSizeMultiplier={1.2}
+          >
             {t('photo.extraCount', { count: entry.photoCount - 1 })}
           </AppText>
         </View>
@@ -144,7 +149,7 @@ export const EntryCard = memo(function EntryCardContent({
               ranges={entry.titleHighlights}
               variant="heading"
               color={entry.title ? 'text' : 'textSecondary'}
-              numberOfLines={1}
+              numberOfLines={isNarrow ? 2 : 1}
             />
             <HighlightedText
               text={entry.excerpt || describeContent(entry, t)}

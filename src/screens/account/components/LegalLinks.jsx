@@ -10,6 +10,7 @@ const TEXT_PROPS = {
   variant: 'caption',
   weight: 'regular',
   color: 'textMuted',
+  maxFontSizeMultiplier: 1.4,
 };
 
 /** One line of small print, ending in links to the terms and the policy. */

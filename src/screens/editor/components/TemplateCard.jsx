@@ -15,6 +15,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { ProBadge } from '../../../components/ProBadge';
 import { TAG_COLORS } from '../../../constants/journal';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 
 const [GREEN, TEAL, BLUE, PURPLE, PINK, CORAL, AMBER, OLIVE] = TAG_COLORS;
@@ -36,6 +37,7 @@ const APPEARANCES = {
 export function TemplateCard({ templateId, isLocked, onPress }) {
   const { t } = useTranslation();
   const nameVariant = useIsNarrowScreen() ? 'body' : 'heading';
+  const hasLargeText = useHasLargeText();
   const { icon, color } = APPEARANCES[templateId];
   const name = t(`templates.${templateId}.name`);
   const description = t(`templates.${templateId}.description`);
@@ -44,7 +46,7 @@ export function TemplateCard({ templateId, isLocked, onPress }) {
   return (
     <Card
       aria-label={labelParts.filter(Boolean).join(', ')}
-      className="grow basis-2/5 p-3.5"
+      className={`grow p-3.5 ${hasLargeText ? 'basis-full' : 'basis-2/5'}`}
       onPress={onPress}
     >
       <View className="mb-2.5 flex-row flex-wrap items-start justify-between">

@@ -46,7 +46,11 @@ export function CollectionArranger({ collection, onChangeCover }) {
   return (
     <>
       <View className="flex-row items-center gap-3 px-5 py-1">
-        <AppText color="textSecondary" className="flex-1">
+        <AppText
+          color="textSecondary"
+          maxFontSizeMultiplier={1.3}
+          className="flex-1"
+        >
           {t('reorder.hint')}
         </AppText>
         <Button

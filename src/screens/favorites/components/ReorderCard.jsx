@@ -8,10 +8,12 @@ import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Touchable } from '../../../components/Touchable';
 import { useTheme } from '../../../context/ThemeContext';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 
 /** One row of a ReorderList. Without `gesture` it is the copy being dragged. */
 export function ReorderCard({ description, gesture, onPress }) {
   const { colors, elevation } = useTheme();
+  const isNarrow = useIsNarrowScreen();
   const { title, subtitle, thumbnail, removeLabel, onRemove } = description;
   const liftedStyle = [
     elevation.floating,
@@ -49,7 +51,11 @@ export function ReorderCard({ description, gesture, onPress }) {
           {thumbnail}
         </View>
         <View className="flex-1">
-          <AppText variant="heading" numberOfLines={1}>
+          <AppText
+            variant={isNarrow ? 'body' : 'heading'}
+            weight="semibold"
+            numberOfLines={1}
+          >
             {title}
           </AppText>
           <AppText variant="caption" color="textMuted" numberOfLines={1}>

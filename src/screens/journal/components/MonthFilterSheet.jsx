@@ -16,6 +16,7 @@ import {
 } from '../../../domain/journal/months';
 import { useMonthCounts } from '../../../hooks/journal/useMonthCounts';
 import { useToday } from '../../../hooks/journal/useToday';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { FilterSheet } from './FilterSheet';
 
 const COLUMN_COUNT = 3;
@@ -32,6 +33,7 @@ const TILE_STYLES = {
 function MonthTile({ month, entryCount, isSelected, onPress }) {
   const { t } = useTranslation();
   const { elevation } = useTheme();
+  const hasLargeText = useHasLargeText();
   const idleStyle = entryCount > 0 ? TILE_STYLES.filled : TILE_STYLES.empty;
   const tileStyle = isSelected ? TILE_STYLES.selected : idleStyle;
   const entries =
@@ -54,11 +56,12 @@ function MonthTile({ month, entryCount, isSelected, onPress }) {
         numberOfLines={1}
         adjustsFontSizeToFit
       >
-        {formatMonth(month, 'MMMM')}
+        {formatMonth(month, hasLargeText ? 'MMM' : 'MMMM')}
       </AppText>
       <AppText
         variant="caption"
         color={tileStyle.count}
+        maxFontSizeMultiplier={1.4}
         className="text-center"
       >
         {entries}

@@ -45,7 +45,12 @@ export function OnThisDay({ isHidden, onOpenEntry }) {
       >
         <Thumbnail photo={firstEntry.photo} />
         <View className="flex-1">
-          <AppText variant="caption" weight="semibold" color="info">
+          <AppText
+            variant="caption"
+            weight="semibold"
+            color="info"
+            maxFontSizeMultiplier={1.4}
+          >
             {t('onThisDay.label', { age: getAge(firstEntry) })}
           </AppText>
           <View className="flex-row items-center gap-2">
@@ -57,6 +62,7 @@ export function OnThisDay({ isHidden, onOpenEntry }) {
                 variant="caption"
                 weight="semibold"
                 color="info"
+                maxFontSizeMultiplier={1.4}
                 className="shrink-0"
               >
                 {t('onThisDay.otherCount', { count: otherEntries.length })}

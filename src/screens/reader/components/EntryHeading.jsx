@@ -66,7 +66,6 @@ export function EntryHeading({ entry, query }) {
       <HighlightedText
         role="heading"
         variant="display"
-        maxFontSizeMultiplier={1.4}
         className="mt-1"
         text={title || formatEntryDate(createdAt, 'EEEE d MMMM')}
         ranges={findHighlights(title, query)}
