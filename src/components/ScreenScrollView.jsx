@@ -1,5 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useLayoutHeight } from '../hooks/useLayoutHeight';
+import { useToastClearance } from '../hooks/useToastClearance';
 
 /**
  * A screen's padded, scrolling content. It ends clear of the tab bar and the
@@ -7,6 +9,8 @@ import { useBottomInset } from '../hooks/useBottomInset';
  */
 export function ScreenScrollView({ footer, children, ...scrollProps }) {
   const bottomInset = useBottomInset();
+  const [footerHeight, onFooterLayout] = useLayoutHeight();
+  useToastClearance(footer ? footerHeight : 0);
 
   return (
     <>
@@ -29,6 +33,7 @@ export function ScreenScrollView({ footer, children, ...scrollProps }) {
         <View
           className="gap-1 px-5 pt-2"
           style={{ paddingBottom: bottomInset }}
+          onLayout={onFooterLayout}
         >
           {footer}
         </View>

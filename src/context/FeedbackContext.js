@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 
 export const ToastContext = createContext(null);
+export const SetToastClearancesContext = createContext(null);
 export const ConfirmContext = createContext(null);
 
 /** Returns `showToast({ message, actionLabel, onAction })`. */

@@ -19,6 +19,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useKeyboardInset } from '../../hooks/useKeyboardInset';
+import { useLayoutHeight } from '../../hooks/useLayoutHeight';
+import { useToastClearance } from '../../hooks/useToastClearance';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 
@@ -26,6 +28,7 @@ export const SLIDE_DURATION_MS = 240;
 const SLIDE = { duration: SLIDE_DURATION_MS, easing: Easing.out(Easing.cubic) };
 const CLOSE_DRAG_DISTANCE = 90;
 const KEYBOARD_GAP = 8;
+const TOAST_ROOM = 76;
 
 export function SheetPanel({
   isVisible,
@@ -42,6 +45,9 @@ export function SheetPanel({
   const bottomInset = useBottomInset();
   const keyboardInset = useKeyboardInset();
   const offsetY = useSharedValue(height);
+  const [panelHeight, onPanelLayout] = useLayoutHeight();
+  const hasRoomForToast = height - top - panelHeight >= TOAST_ROOM;
+  useToastClearance(isVisible && hasRoomForToast ? panelHeight : 0);
 
   useEffect(() => {
     offsetY.set(withTiming(isVisible ? 0 : height, SLIDE));
@@ -86,6 +92,7 @@ export function SheetPanel({
         <View
           role="dialog"
           aria-label={title}
+          onLayout={onPanelLayout}
           onAccessibilityEscape={closeSheet}
           className="-mx-px shrink rounded-t-sheet border border-b-0 border-border bg-background"
           style={{

@@ -1,6 +1,10 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { ToastContext, useToast } from '../../context/FeedbackContext';
+import {
+  SetToastClearancesContext,
+  ToastContext,
+  useToast,
+} from '../../context/FeedbackContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useKeyboardInset } from '../../hooks/useKeyboardInset';
@@ -10,13 +14,16 @@ import { Touchable } from '../Touchable';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
-const PLUS_BUTTON_CLEARANCE = 140;
-const KEYBOARD_TOOLBAR_CLEARANCE = 84;
+// Toasts always leave room for one toolbar or footer button.
+const TOOLBAR_HEIGHT = 68;
+const GAP = 8;
 
 const CurrentToastContext = createContext(null);
+const ClearancesContext = createContext({});
 
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
+  const [clearances, setClearances] = useState({});
 
   useEffect(() => {
     if (toast) {
@@ -31,7 +38,11 @@ export function ToastProvider({ children }) {
 
   return (
     <ToastContext value={setToast}>
-      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+      <SetToastClearancesContext value={setClearances}>
+        <ClearancesContext value={clearances}>
+          <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+        </ClearancesContext>
+      </SetToastClearancesContext>
     </ToastContext>
   );
 }
@@ -39,10 +50,15 @@ export function ToastProvider({ children }) {
 /** Draws the current toast. It is separate so that the Lock Gate covers it. */
 export function ToastOutlet() {
   const toast = useContext(CurrentToastContext);
+  const clearances = useContext(ClearancesContext);
   const showToast = useToast();
   const { elevation } = useTheme();
   const bottomInset = useBottomInset();
   const keyboardInset = useKeyboardInset();
+  const clearance = Math.max(
+    Math.max(bottomInset, keyboardInset + GAP) + TOOLBAR_HEIGHT,
+    ...Object.values(clearances),
+  );
 
   async function runAction() {
     showToast(null);
@@ -63,15 +79,16 @@ export function ToastOutlet() {
       style={[
         elevation.floating,
         {
-          bottom: Math.max(
-            bottomInset + PLUS_BUTTON_CLEARANCE,
-            keyboardInset + KEYBOARD_TOOLBAR_CLEARANCE,
-          ),
+          bottom: clearance + GAP,
           pointerEvents: toast.onAction ? 'auto' : 'none',
         },
       ]}
     >
-      <AppText color="background" className="flex-1 py-3 pr-4">
+      <AppText
+        color="background"
+        maxFontSizeMultiplier={1.6}
+        className="flex-1 py-3 pr-4"
+      >
         {toast.message}
       </AppText>
       {toast.onAction && (
@@ -79,7 +96,12 @@ export function ToastOutlet() {
           className="justify-center self-stretch px-4"
           onPress={runAction}
         >
-          <AppText weight="bold" color="background" className="underline">
+          <AppText
+            weight="bold"
+            color="background"
+            maxFontSizeMultiplier={1.6}
+            className="underline"
+          >
             {toast.actionLabel}
           </AppText>
         </Touchable>

@@ -6,6 +6,8 @@ import { PlantSeedSheet } from '../../components/island/PlantSeedSheet';
 import { useGarden } from '../../hooks/island/useGarden';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useLayoutHeight } from '../../hooks/useLayoutHeight';
+import { useToastClearance } from '../../hooks/useToastClearance';
 import { PlantSheet } from '../garden/components/PlantSheet';
 import { IslandActions } from './components/IslandActions';
 import { IslandGreeting } from './components/IslandGreeting';
@@ -20,7 +22,9 @@ const RAISED_TAB_CLEARANCE = 32;
 export function IslandScreen() {
   const { top } = useSafeAreaInsets();
   const isShort = useIsShortScreen();
-  const bottomInset = useBottomInset();
+  const cardBottom = useBottomInset() + RAISED_TAB_CLEARANCE;
+  const [cardHeight, onCardLayout] = useLayoutHeight();
+  useToastClearance(cardBottom + cardHeight);
   const { data: garden } = useGarden();
   const [openPlantId, setOpenPlantId] = useState(null);
   const [isPlanting, setIsPlanting] = useState(false);
@@ -42,7 +46,7 @@ export function IslandScreen() {
         className="flex-1 justify-between"
         style={{
           paddingTop: top + 8,
-          paddingBottom: bottomInset + RAISED_TAB_CLEARANCE,
+          paddingBottom: cardBottom,
         }}
       >
         <View
@@ -52,7 +56,12 @@ export function IslandScreen() {
           <IslandGreeting isCompact={isShort} plants={garden?.plants} />
           <IslandActions />
         </View>
-        <TodayCard isCompact={isShort} minToNextSeed={garden?.minToNextSeed} />
+        <View onLayout={onCardLayout}>
+          <TodayCard
+            isCompact={isShort}
+            minToNextSeed={garden?.minToNextSeed}
+          />
+        </View>
       </View>
       <PlantSheet plantId={openPlantId} onClose={() => setOpenPlantId(null)} />
       <PlantSeedSheet

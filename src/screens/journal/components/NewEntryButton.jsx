@@ -4,6 +4,7 @@ import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { useTheme } from '../../../context/ThemeContext';
 import { useBottomInset } from '../../../hooks/useBottomInset';
+import { useToastClearance } from '../../../hooks/useToastClearance';
 
 const SIZE = 56;
 const MARGIN = 12;
@@ -15,6 +16,7 @@ export function NewEntryButton({ onPress }) {
   const { t } = useTranslation();
   const { elevation } = useTheme();
   const bottom = useBottomInset() + MARGIN;
+  useToastClearance(bottom + SIZE);
 
   return (
     <Touchable
