@@ -7,16 +7,18 @@ import { faListOl } from '@fortawesome/free-solid-svg-icons/faListOl';
 import { faListUl } from '@fortawesome/free-solid-svg-icons/faListUl';
 import { faQuoteLeft } from '@fortawesome/free-solid-svg-icons/faQuoteLeft';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { FloatingBar } from '../../../components/FloatingBar';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Touchable } from '../../../components/Touchable';
 import { useFloatingBarInset } from '../../../hooks/useBottomInset';
-import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useKeyboardInset } from '../../../hooks/useKeyboardInset';
 
 const KEYBOARD_GAP = 8;
+const SIDE_MARGIN = 8;
+// The narrowest window that fits eight 44 pt buttons.
+const MIN_WIDTH_FOR_CAMERA = 390;
 
 // `name` is a key of the input's state event, and `command` its method.
 const FORMATS = [
@@ -30,16 +32,19 @@ const FORMATS = [
 
 export function EditorToolbar({ formats, onCommand, onAddPhoto, onDone }) {
   const { t } = useTranslation();
-  const isNarrowScreen = useIsNarrowScreen();
+  const hasCameraButton = useWindowDimensions().width >= MIN_WIDTH_FOR_CAMERA;
   const bottomInset = useFloatingBarInset();
   const marginBottom = useKeyboardInset() > 0 ? KEYBOARD_GAP : bottomInset;
 
   return (
-    <FloatingBar style={{ marginBottom }}>
-      <View
+    <FloatingBar style={{ marginBottom, marginHorizontal: SIDE_MARGIN }}>
+      <ScrollView
         role="toolbar"
         aria-label={t('editor.formatting')}
-        className="flex-1 flex-row"
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow items-center"
       >
         {FORMATS.map(({ name, command, icon }) => {
           const isActive = Boolean(formats?.[name].isActive);
@@ -50,7 +55,7 @@ export function EditorToolbar({ formats, onCommand, onAddPhoto, onDone }) {
               aria-label={t(`editor.formats.${name}`)}
               aria-checked={isActive}
               onPress={() => onCommand(command)}
-              className={`h-11 flex-1 items-center justify-center rounded-thumbnail ${isActive ? 'bg-primary-surface' : ''}`}
+              className={`h-11 w-11 grow items-center justify-center rounded-thumbnail ${isActive ? 'bg-primary-surface' : ''}`}
             >
               <Icon
                 icon={icon}
@@ -59,9 +64,9 @@ export function EditorToolbar({ formats, onCommand, onAddPhoto, onDone }) {
             </Touchable>
           );
         })}
-      </View>
+      </ScrollView>
       {/* The photo grid offers the same action where this has no room. */}
-      {!isNarrowScreen && (
+      {hasCameraButton && (
         <>
           <View className="h-6 w-px bg-border" />
           <IconButton
