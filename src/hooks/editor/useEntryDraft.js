@@ -1,4 +1,4 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import {
@@ -10,6 +10,7 @@ import {
   createTimestampOnDay,
 } from '../../domain/journal/entryDate';
 import { createEntryDraft } from '../../services/editor/createEntryDraft';
+import { useAnnounceNewEntry } from './useAnnounceNewEntry';
 
 /**
  * Starts one autosaving draft, of `entry` or else of a new entry. Later values
@@ -42,10 +43,14 @@ export function useEntryDraft({ entry, templateId, date, title }) {
     }),
   );
 
+  const announceNewEntry = useAnnounceNewEntry();
+  const onEndRef = useRef(entry ? null : announceNewEntry);
+
   useEffect(() => {
     const endSession = draft.start();
+    const onEnd = onEndRef.current;
     return () => {
-      endSession();
+      endSession().then(() => onEnd?.(draft.id));
     };
   }, [draft]);
 
