@@ -20,6 +20,8 @@ import { SubscriberFooter, SubscriberNotice } from './components/Subscriber';
 
 // Below this height the plans come first, so that both show without scrolling.
 const MIN_BENEFITS_FIRST_HEIGHT = 720;
+// From this offset the offer would run under the status bar and Close.
+const SOLID_HEADER_OFFSET = 56;
 
 export function PaywallScreen({ navigation }) {
   const { t } = useTranslation();
@@ -29,13 +31,18 @@ export function PaywallScreen({ navigation }) {
   const isPro = useIsPro();
   const plansQuery = usePlans();
   const [planName, setPlanName] = useState('annual');
+  const [hasSolidHeader, setHasSolidHeader] = useState(false);
 
   return (
     <Screen isFullBleed>
-      <FocusedStatusBar barStyle="light-content" />
+      {!hasSolidHeader && <FocusedStatusBar barStyle="light-content" />}
       <View className="absolute inset-0 bg-background" />
       <ScreenScrollView
         bounces={false}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setHasSolidHeader(nativeEvent.contentOffset.y > SOLID_HEADER_OFFSET)
+        }
         contentContainerStyle={{ flexGrow: 1, paddingBottom: 16 }}
         footer={
           isPro ? (
@@ -68,10 +75,14 @@ export function PaywallScreen({ navigation }) {
           {!showsBenefitsFirst && <ProBenefits />}
         </View>
       </ScreenScrollView>
-      <View className="absolute left-5" style={{ top: top + 2 }}>
+      <View
+        pointerEvents="box-none"
+        className={`absolute inset-x-0 top-0 px-5 pb-1 ${hasSolidHeader ? 'bg-background' : ''}`}
+        style={{ paddingTop: top + 2 }}
+      >
         <IconButton
           icon={faXmark}
-          variant="scrim"
+          variant={hasSolidHeader ? 'muted' : 'scrim'}
           label={t('common.close')}
           onPress={() => navigation.goBack()}
         />
