@@ -35,6 +35,7 @@ export function DevicePreview({ name, children }) {
         aria-label={`Controls of the ${name} device`}
         onChange={refreshPanel}
       >
+        {children}
         {device && (
           <>
             <DataSection device={device} />
@@ -47,7 +48,6 @@ export function DevicePreview({ name, children }) {
             <LockSection device={device} />
           </>
         )}
-        {children}
       </aside>
     </div>
   );

@@ -19,6 +19,7 @@ main {
   padding: 24px;
 }
 .device {
+  --phone-height: clamp(568px, 100vh - 48px, 844px);
   display: flex;
   align-items: flex-start;
   gap: 24px;
@@ -26,7 +27,7 @@ main {
 iframe {
   flex: none;
   width: 390px;
-  height: 844px;
+  height: var(--phone-height);
   border: 0;
   border-radius: 44px;
   background: #0e1a1f;
@@ -34,7 +35,7 @@ iframe {
 }
 aside {
   width: 320px;
-  max-height: 844px;
+  max-height: var(--phone-height);
   overflow-y: auto;
 }
 section {
