@@ -184,3 +184,17 @@ test('moves an entry to another date and time', async ({ openApp, page }) => {
     page.getByText('Thursday 24 December 2026 · 21:15'),
   ).toBeVisible();
 });
+
+test('format buttons are 44 pt wide on the narrowest phone', async ({
+  openApp,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openNewEntry(await openApp());
+
+  const { width } = await page
+    .getByRole('switch', { name: 'Bold' })
+    .boundingBox();
+
+  expect(width).toBeGreaterThanOrEqual(44);
+});

@@ -81,3 +81,25 @@ test('favourites before the first one', async ({ openApp, capture, page }) => {
   await pressButton('Back');
   await capture('favorites-color-cover');
 });
+
+test('favourites that cannot be shown', async ({ openApp, capture, page }) => {
+  const device = await openApp({ now: NOW });
+  await device.loadSampleJournal();
+  await openFavorites(device);
+  await page.getByRole('button', { name: /^By the sea/ }).click();
+  await device.run(async ({ services: { favorites } }) => {
+    const collections = await favorites.listCollections();
+    const { id } = collections.find(({ name }) => name === 'By the sea');
+    await favorites.deleteCollection(id);
+  });
+  await page.getByText('This collection is gone').waitFor();
+  await capture('collection-missing');
+
+  await page.getByRole('button', { name: 'Go back' }).click();
+  await device.run(({ services: { favorites, changes } }) => {
+    favorites.getOverview = () => Promise.reject(new Error('I/O error'));
+    changes.publish('journal', { source: 'device' });
+  });
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('favorites-error');
+});

@@ -118,6 +118,17 @@ test('stats', async ({ openApp, page, capture }) => {
   await capture('stats-day-empty');
 });
 
+test('stats that cannot be read', async ({ openApp, page, capture }) => {
+  const app = await openApp({ now: NOW });
+  await app.openTab('Focus');
+  await app.run(({ services }) => {
+    services.stats.getStats = () => Promise.reject(new Error('I/O error'));
+  });
+  await createControls(page).press('Stats');
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('stats-error');
+});
+
 test('sound and Pomodoro settings', async ({ openApp, page, capture }) => {
   const app = await openApp({ now: NOW });
   const { press } = createControls(page);

@@ -124,7 +124,12 @@ export function CollectionScreen({ route, navigation }) {
           Illustration={EmptyIllustration}
           title={t('collections.missing.title')}
           message={t('collections.missing.message')}
-        />
+        >
+          <Button
+            label={t('reader.missing.back')}
+            onPress={() => navigation.goBack()}
+          />
+        </EmptyState>
       )}
     </Screen>
   );
