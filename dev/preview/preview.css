@@ -44,12 +44,10 @@ textarea,
   outline: none;
 }
 
-/* On a phone a long word wraps instead of widening its text, and icons keep
-   their size. */
-[dir='auto'] {
+/* Yoga's defaults: text and icons shrink only when their style says so, and
+   then a long word wraps. */
+:where([dir='auto'], svg) {
   min-width: 0;
-}
-svg {
   flex-shrink: 0;
 }
 

@@ -35,6 +35,7 @@ export function Chip({
         variant="label"
         color={color}
         numberOfLines={1}
+        maxFontSizeMultiplier={1.6}
         className="shrink"
       >
         {label}

@@ -20,6 +20,7 @@ export function SearchField({ label, value, onChangeText, ...fieldProps }) {
       onChangeText={onChangeText}
       autoCapitalize="none"
       autoCorrect={false}
+      maxFontSizeMultiplier={1.6}
       enterKeyHint="search"
       trailing={
         value === '' ? null : (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { formatEntryDate } from '../../domain/journal/entryDate';
 import { useFavoriteToggle } from '../../hooks/journal/useFavoriteToggle';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useServiceValue } from '../../hooks/useServiceValue';
 import { getEntryTitle } from '../../localization/getEntryTitle';
@@ -24,6 +25,8 @@ const LAYOUTS = {
   narrow: { photoSize: { width: 60, height: 92 }, maxTagTextLength: 10 },
 };
 const PHOTO_GAP = 12;
+// Large text needs the card's whole width, so the photo goes beneath it.
+const STACKED_PHOTO_SIZE = { height: 104 };
 // About how many characters of tag text fit in a photo's width.
 const PHOTO_TEXT_LENGTH = 14;
 
@@ -51,11 +54,11 @@ function describeContent({ photoCount, mood }, t) {
     : '';
 }
 
-function Thumbnail({ entry, size }) {
+function Thumbnail({ entry, size, className }) {
   const { t } = useTranslation();
 
   return (
-    <View testID="entry-photo" className="self-center">
+    <View testID="entry-photo" className={className}>
       <PhotoImage
         photo={entry.photo}
         className="rounded-thumbnail"
@@ -114,6 +117,8 @@ export const EntryCard = memo(function EntryCardContent({
 }) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowScreen();
+  const hasLargeText = useHasLargeText();
+  const hasSidePhoto = Boolean(entry.photo) && !hasLargeText;
   const { isFavorite, toggleFavorite } = useFavoriteToggle(entry);
   const isSyncEnabled = useServiceValue(({ sync }) => sync.isEnabled());
   const syncState = isSyncEnabled ? entry.syncState : null;
@@ -158,20 +163,32 @@ export const EntryCard = memo(function EntryCardContent({
               numberOfLines={2}
               className="mt-1"
             />
+            {entry.photo && hasLargeText && (
+              <Thumbnail
+                entry={entry}
+                size={STACKED_PHOTO_SIZE}
+                className="mt-2"
+              />
+            )}
             <EntryCardFooter
               tags={entry.tags}
               maxTextLength={
-                maxTagTextLength + (entry.photo ? 0 : PHOTO_TEXT_LENGTH)
+                maxTagTextLength +
+                (entry.photo || hasLargeText ? 0 : PHOTO_TEXT_LENGTH)
               }
               syncState={syncState}
             />
           </View>
-          {entry.photo && <Thumbnail entry={entry} size={photoSize} />}
+          {hasSidePhoto && (
+            <Thumbnail entry={entry} size={photoSize} className="self-center" />
+          )}
         </Touchable>
         {/* A sibling, because a screen reader cannot reach a nested button. */}
         <View
           className="absolute bottom-[3px]"
-          style={{ right: 2 + (entry.photo ? photoSize.width + PHOTO_GAP : 0) }}
+          style={{
+            right: 2 + (hasSidePhoto ? photoSize.width + PHOTO_GAP : 0),
+          }}
         >
           <HeartButton
             size={18}

@@ -7,6 +7,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { CollectionCover } from '../../../components/journal/CollectionCover';
 import { Touchable } from '../../../components/Touchable';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 
 function CollectionTile({ collection, onPress }) {
   const { t } = useTranslation();
@@ -48,6 +49,7 @@ function NewCollectionTile({ onPress }) {
 }
 
 export function CollectionGrid({ collections, onOpen, onCreate }) {
+  const hasLargeText = useHasLargeText();
   const tiles = [
     ...collections.map(collection => (
       <CollectionTile
@@ -59,6 +61,9 @@ export function CollectionGrid({ collections, onOpen, onCreate }) {
     <NewCollectionTile key="new" onPress={onCreate} />,
   ];
 
+  if (hasLargeText) {
+    return <View className="gap-3">{tiles}</View>;
+  }
   return chunk(tiles, 2).map(([leftTile, rightTile]) => (
     <View key={leftTile.key} className="flex-row gap-3">
       <View className="flex-1">{leftTile}</View>

@@ -8,12 +8,14 @@ import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Touchable } from '../../../components/Touchable';
 import { useTheme } from '../../../context/ThemeContext';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 
 /** One row of a ReorderList. Without `gesture` it is the copy being dragged. */
 export function ReorderCard({ description, gesture, onPress }) {
   const { colors, elevation } = useTheme();
   const isNarrow = useIsNarrowScreen();
+  const hasLargeText = useHasLargeText();
   const { title, subtitle, thumbnail, removeLabel, onRemove } = description;
   const liftedStyle = [
     elevation.floating,
@@ -44,12 +46,14 @@ export function ReorderCard({ description, gesture, onPress }) {
         className="flex-1 flex-row items-center gap-3 self-stretch"
         onPress={onPress}
       >
-        <View
-          aria-hidden
-          className="h-[52px] w-[52px] items-center justify-center overflow-hidden rounded-thumbnail bg-surface-muted"
-        >
-          {thumbnail}
-        </View>
+        {!hasLargeText && (
+          <View
+            aria-hidden
+            className="h-[52px] w-[52px] items-center justify-center overflow-hidden rounded-thumbnail bg-surface-muted"
+          >
+            {thumbnail}
+          </View>
+        )}
         <View className="flex-1">
           <AppText
             variant={isNarrow ? 'body' : 'heading'}

@@ -16,7 +16,11 @@ function TagOptions({ tags, filter, onChange, onToggle }) {
   return (
     <>
       <View className="flex-row items-center gap-3">
-        <AppText color="textSecondary" className="flex-1">
+        <AppText
+          color="textSecondary"
+          className="flex-1"
+          maxFontSizeMultiplier={1.3}
+        >
           {t('filters.tagMatch')}
         </AppText>
         <SegmentedControl

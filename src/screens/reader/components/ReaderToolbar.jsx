@@ -11,6 +11,7 @@ import { IconButton } from '../../../components/IconButton';
 import { HeartButton } from '../../../components/journal/HeartButton';
 import { useFavoriteToggle } from '../../../hooks/journal/useFavoriteToggle';
 import { useFloatingBarInset } from '../../../hooks/useBottomInset';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 
 export function ReaderToolbar({ entry, paging, onAddToCollection }) {
   const { t } = useTranslation();
@@ -18,6 +19,12 @@ export function ReaderToolbar({ entry, paging, onAddToCollection }) {
   const bottomInset = useFloatingBarInset();
   const { isFavorite, toggleFavorite } = useFavoriteToggle(entry);
   const { previousId, nextId, onOpen } = paging;
+  const hasLargeText = useHasLargeText();
+  const editProps = {
+    icon: faPen,
+    label: t('common.edit'),
+    onPress: () => navigation.navigate('EntryEditor', { entryId: entry.id }),
+  };
 
   return (
     <FloatingBar
@@ -44,15 +51,11 @@ export function ReaderToolbar({ entry, paging, onAddToCollection }) {
           label={t('reader.addToCollection')}
           onPress={onAddToCollection}
         />
-        <Button
-          icon={faPen}
-          size="medium"
-          label={t('common.edit')}
-          className="shrink"
-          onPress={() =>
-            navigation.navigate('EntryEditor', { entryId: entry.id })
-          }
-        />
+        {hasLargeText ? (
+          <IconButton variant="primary" {...editProps} />
+        ) : (
+          <Button size="medium" className="shrink" {...editProps} />
+        )}
       </View>
       <IconButton
         icon={faChevronRight}
