@@ -2,7 +2,6 @@ import { execFile, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -12,19 +11,11 @@ import { waitUntil } from './waitUntil';
 
 /** Long enough to compile the server with an empty Go cache. */
 export const SERVER_START_TIMEOUT_MS = 600_000;
-const HEALTH_TIMEOUT_MS = 90_000;
+const LISTEN_TIMEOUT_MS = 90_000;
 const MAX_LOG_LENGTH = 4000;
 
 const createSuffix = () => randomUUID().slice(0, 8);
 const createEmail = () => `islander-${createSuffix()}@example.com`;
-
-async function findFreePort() {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address();
-  await once(listener.close(), 'close');
-  return port;
-}
 
 function dropDatabase(name) {
   const maintenanceDatabase = process.env.DATABASE_URL ?? 'postgres';
@@ -36,8 +27,8 @@ function dropDatabase(name) {
   ]);
 }
 
-/** Resolves, once the server answers, with the function that stops it. */
-async function launchProcess(executablePath, url, variables) {
+/** Resolves, once the server listens, with its `url` and `stopProcess`. */
+async function launchProcess(executablePath, variables) {
   const child = spawn(executablePath, {
     env: { ...process.env, ...variables },
   });
@@ -54,21 +45,20 @@ async function launchProcess(executablePath, url, variables) {
     await exit;
   }
 
-  async function isHealthy() {
+  function findUrl() {
     if (child.exitCode !== null) {
       throw new Error(`Dev server exited with code ${child.exitCode}:\n${log}`);
     }
-    const response = await fetch(`${url}/health`).catch(() => null);
-    return response?.ok;
+    return log.match(/listening on (\S+) /)?.[1];
   }
 
   try {
-    await waitUntil(isHealthy, { timeoutMs: HEALTH_TIMEOUT_MS });
+    const url = await waitUntil(findUrl, { timeoutMs: LISTEN_TIMEOUT_MS });
+    return { url, stopProcess };
   } catch (error) {
     await stopProcess();
     throw error;
   }
-  return stopProcess;
 }
 
 /**
@@ -78,25 +68,25 @@ async function launchProcess(executablePath, url, variables) {
 export async function startDevServer() {
   const executablePath = await buildDevServer();
   const variables = {
-    PORT: String(await findFreePort()),
+    PORT: '0',
     DEV_DATABASE_NAME: `tideleaf_app_test_${createSuffix()}`,
     DEV_DATA_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'tideleaf-server-')),
   };
-  const url = `http://127.0.0.1:${variables.PORT}`;
+  let serverProcess = await launchProcess(executablePath, variables);
+  const { url } = serverProcess;
+  variables.PORT = new URL(url).port;
   const client = createDevServerClient(url);
   const readMailKeys = new Set();
-  let stopProcess = null;
 
   async function start() {
-    stopProcess ??= await launchProcess(executablePath, url, variables);
+    serverProcess ??= await launchProcess(executablePath, variables);
   }
 
   async function stop() {
-    await stopProcess?.();
-    stopProcess = null;
+    await serverProcess?.stopProcess();
+    serverProcess = null;
   }
 
-  await start();
   return {
     ...client,
     url,
