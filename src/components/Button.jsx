@@ -1,5 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -31,9 +32,11 @@ const SIZES = {
   },
 };
 
+/** Large text takes the icon's room, unless `isIconRequired`. */
 export function Button({
   label,
   icon,
+  isIconRequired = false,
   variant = 'primary',
   size = 'large',
   isLoading = false,
@@ -42,6 +45,8 @@ export function Button({
   ...touchableProps
 }) {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
+  const showsIcon = icon && !isLoading && (isIconRequired || !hasLargeText);
   const disabledLook = variant === 'text' ? DISABLED_TEXT : DISABLED;
   const look = disabled ? disabledLook : VARIANTS[variant];
   const {
@@ -62,7 +67,7 @@ export function Button({
       {isLoading && (
         <ActivityIndicator aria-hidden color={colors[look.color]} />
       )}
-      {icon && !isLoading && <Icon icon={icon} color={look.color} />}
+      {showsIcon && <Icon icon={icon} color={look.color} />}
       <AppText
         variant={textVariant}
         color={look.color}

@@ -34,6 +34,7 @@ function WeekdayRow() {
           key={date}
           variant="caption"
           color="textMuted"
+          maxFontSizeMultiplier={1.4}
           className="flex-1 text-center"
         >
           {formatEntryDate(date, 'EEEEE')}
@@ -60,7 +61,11 @@ export function MonthCalendar({
   return (
     <View>
       <View className="flex-row items-center">
-        <AppText variant="heading" className="flex-1 px-1.5">
+        <AppText
+          variant="heading"
+          maxFontSizeMultiplier={1.4}
+          className="flex-1 px-1.5"
+        >
           {formatMonth(month, titlePattern)}
         </AppText>
         {headerAction}

@@ -48,6 +48,7 @@ export function FocusSessionScreen({ navigation }) {
               role="heading"
               variant="heading"
               numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
               className="flex-1 text-center"
               style={{ color: textColor }}
             >

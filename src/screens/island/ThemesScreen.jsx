@@ -37,7 +37,9 @@ function ThemeCard({ theme, plants, isSelected, onPress }) {
           className="rounded-t-card"
         />
         <View className="min-h-12 flex-row flex-wrap content-center items-center justify-between gap-1 px-3 py-2">
-          <AppText weight="semibold">{t(`islandThemes.${theme.id}`)}</AppText>
+          <AppText weight="semibold" maxFontSizeMultiplier={1.4}>
+            {t(`islandThemes.${theme.id}`)}
+          </AppText>
           {isSelected && <SelectionMark isSelected />}
           {!isSelected && theme.isPro && (
             <View className={isNarrow ? 'absolute -top-8 right-2' : ''}>

@@ -83,6 +83,7 @@ export function EmailStep({
           key={provider}
           variant="outline"
           icon={icon}
+          isIconRequired
           label={t('signIn.continueWith', {
             provider: t(`signIn.providers.${provider}`),
           })}

@@ -8,11 +8,12 @@ import {
   formatPricePerMonth,
   getAnnualSavingPercent,
 } from '../../../domain/account/plans';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { getErrorMessage } from '../../../localization/getErrorMessage';
 
-const CARD_CLASS = 'min-h-24 flex-1 rounded-card border-2 px-3.5 py-3';
+const CARD_CLASS = 'min-h-24 grow rounded-card border-2 px-3.5 py-3';
 
-function PlanCard({ plan, detail, badge, isSelected, onPress }) {
+function PlanCard({ plan, detail, badge, isSelected, className, onPress }) {
   const { t } = useTranslation();
   const name = t(`paywall.plans.${plan.id}`);
 
@@ -23,7 +24,7 @@ function PlanCard({ plan, detail, badge, isSelected, onPress }) {
       aria-label={[name, plan.displayPrice, detail, badge]
         .filter(Boolean)
         .join(', ')}
-      className={`${CARD_CLASS} ${isSelected ? 'border-primary bg-primary-surface' : 'border-border bg-surface'}`}
+      className={`${className} ${isSelected ? 'border-primary bg-primary-surface' : 'border-border bg-surface'}`}
       onPress={onPress}
     >
       <View className="flex-row items-center justify-between gap-1">
@@ -54,9 +55,9 @@ function PlanCard({ plan, detail, badge, isSelected, onPress }) {
   );
 }
 
-function PlanPlaceholder() {
+function PlanPlaceholder({ className }) {
   return (
-    <View className={`${CARD_CLASS} gap-2.5 border-border bg-surface`}>
+    <View className={`${className} gap-2.5 border-border bg-surface`}>
       <View className="mt-1 h-3 w-2/5 rounded-pill bg-surface-muted" />
       <View className="h-5 w-3/5 rounded-pill bg-surface-muted" />
       <View className="h-2.5 w-4/5 rounded-pill bg-surface-muted" />
@@ -67,6 +68,9 @@ function PlanPlaceholder() {
 export function PlanPicker({ plansQuery, selectedName, onSelect }) {
   const { t } = useTranslation();
   const { data: plans, error, refetch } = plansQuery;
+  const hasLargeText = useHasLargeText();
+  const listClass = `mt-3.5 gap-3 ${hasLargeText ? '' : 'flex-row'}`;
+  const cardClass = hasLargeText ? CARD_CLASS : `${CARD_CLASS} basis-0`;
 
   if (!plans && error) {
     return (
@@ -84,10 +88,10 @@ export function PlanPicker({ plansQuery, selectedName, onSelect }) {
         accessible
         role="progressbar"
         aria-label={t('paywall.loadingPrices')}
-        className="mt-3.5 flex-row gap-3"
+        className={listClass}
       >
-        <PlanPlaceholder />
-        <PlanPlaceholder />
+        <PlanPlaceholder className={cardClass} />
+        <PlanPlaceholder className={cardClass} />
       </View>
     );
   }
@@ -97,9 +101,10 @@ export function PlanPicker({ plansQuery, selectedName, onSelect }) {
     <View
       role="radiogroup"
       aria-label={t('paywall.planLabel')}
-      className="mt-3.5 flex-row gap-3"
+      className={listClass}
     >
       <PlanCard
+        className={cardClass}
         plan={plans.annual}
         detail={t('paywall.pricePerMonth', {
           price: formatPricePerMonth(plans.annual),
@@ -109,6 +114,7 @@ export function PlanPicker({ plansQuery, selectedName, onSelect }) {
         onPress={() => onSelect('annual')}
       />
       <PlanCard
+        className={cardClass}
         plan={plans.monthly}
         detail={t('paywall.billedMonthly')}
         isSelected={selectedName === 'monthly'}

@@ -9,12 +9,14 @@ import { IslandCloseUp } from '../../../components/island/IslandCloseUp';
 import { Touchable } from '../../../components/Touchable';
 import { THEMES } from '../../../constants/theme';
 import { useTheme } from '../../../context/ThemeContext';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useIsPro } from '../../../hooks/useIsPro';
 
 export function ProCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isPro = useIsPro();
+  const hasLargeText = useHasLargeText();
   // Deep green in both schemes; dark mode's primary would glare at this size.
   const { isDark } = useTheme();
   const textColor = isDark ? 'text' : 'onPrimary';
@@ -24,18 +26,24 @@ export function ProCard() {
       className={`flex-row items-center gap-3.5 rounded-card p-2 pr-4 ${isDark ? 'bg-primary-surface' : 'bg-primary'}`}
       onPress={() => navigation.navigate('Paywall')}
     >
-      <IslandCloseUp
-        themeId="blossom"
-        className="h-20 w-24 rounded-thumbnail"
-      />
-      <View className="flex-1 gap-1">
+      {!hasLargeText && (
+        <IslandCloseUp
+          themeId="blossom"
+          className="h-20 w-24 rounded-thumbnail"
+        />
+      )}
+      <View className={`flex-1 gap-1 ${hasLargeText ? 'p-2' : ''}`}>
         <View className="flex-row items-center gap-1.5">
           <Icon icon={faCrown} size={15} color={THEMES.dark.colors.pro} />
           <AppText variant="heading" color={textColor} className="shrink">
             {t('paywall.title')}
           </AppText>
         </View>
-        <AppText variant="caption" color={textColor} className="max-w-[170px]">
+        <AppText
+          variant="caption"
+          color={textColor}
+          className={hasLargeText ? '' : 'max-w-[170px]'}
+        >
           {t(isPro ? 'subscription.thanks' : 'subscription.pitch')}
         </AppText>
       </View>

@@ -58,7 +58,11 @@ export function PomodoroCard({ className = 'grow' }) {
             key={field}
             className="min-h-14 flex-row items-center gap-2 border-t border-border"
           >
-            <AppText weight="medium" className="flex-1">
+            <AppText
+              weight="medium"
+              maxFontSizeMultiplier={1.6}
+              className="flex-1"
+            >
               {name}
             </AppText>
             <Stepper

@@ -15,7 +15,7 @@ import { formatDuration } from '../../../localization/formatDuration';
 import { TemplateChooserSheet } from '../../editor/TemplateChooserSheet';
 
 // The card floats over the island and cannot scroll.
-const TEXT_PROPS = { maxFontSizeMultiplier: 1.4 };
+const TEXT_PROPS = { maxFontSizeMultiplier: 1.25 };
 
 export function TodayCard({ isCompact, minToNextSeed = MINUTES_PER_SEED }) {
   const { t } = useTranslation();

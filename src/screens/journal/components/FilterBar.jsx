@@ -9,6 +9,8 @@ import { formatMonth } from '../../../domain/journal/months';
 import { useTags } from '../../../hooks/journal/useTags';
 
 const SHEET_NAMES = ['tag', 'mood', 'month'];
+// Keeps the remove mark of a long tag name in view.
+const MAX_ACTIVE_CHIP_WIDTH = 180;
 
 function ActiveChip({ label, onRemove }) {
   const { t } = useTranslation();
@@ -19,6 +21,7 @@ function ActiveChip({ label, onRemove }) {
       label={label}
       aria-label={t('filters.remove', { name: label })}
       trailingIcon={faXmark}
+      style={{ maxWidth: MAX_ACTIVE_CHIP_WIDTH }}
       onPress={onRemove}
     />
   );

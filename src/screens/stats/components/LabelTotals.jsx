@@ -20,8 +20,11 @@ export function LabelTotals({ stats: { labels, totalMin } }) {
         const name = label ?? t('focus.label.none');
         return (
           <View key={label ?? ''} className="gap-2">
-            <View accessible className="flex-row items-center gap-3">
-              <AppText weight="medium" className="flex-1">
+            <View
+              accessible
+              className="flex-row flex-wrap items-center justify-between gap-x-3"
+            >
+              <AppText weight="medium" className="shrink">
                 {name}
               </AppText>
               <AppText variant="label" weight="medium" color="textSecondary">
