@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 export function SectionHeader({ title, detail, className = '', children }) {
   return (
     <View
-      className={`flex-row flex-wrap items-center justify-between gap-x-3 ${className}`}
+      className={`flex-row flex-wrap content-center items-center justify-between gap-x-3 ${className}`}
     >
       <AppText role="heading" variant="heading" className="shrink">
         {title}
