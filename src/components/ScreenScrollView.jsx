@@ -10,7 +10,7 @@ import { useToastClearance } from '../hooks/useToastClearance';
 export function ScreenScrollView({ footer, children, ...scrollProps }) {
   const bottomInset = useBottomInset();
   const [footerHeight, onFooterLayout] = useLayoutHeight();
-  useToastClearance(footer ? footerHeight : 0);
+  useToastClearance(footer ? footerHeight + bottomInset : 0);
 
   return (
     <>
@@ -32,7 +32,7 @@ export function ScreenScrollView({ footer, children, ...scrollProps }) {
       {footer ? (
         <View
           className="gap-1 px-5 pt-2"
-          style={{ paddingBottom: bottomInset }}
+          style={{ marginBottom: bottomInset }}
           onLayout={onFooterLayout}
         >
           {footer}

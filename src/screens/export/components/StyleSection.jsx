@@ -42,6 +42,7 @@ export function StyleSection({ range, styleId, onChange }) {
               </View>
               <AppText
                 variant="label"
+                maxFontSizeMultiplier={1.3}
                 color={isSelected ? 'primary' : 'textSecondary'}
                 className="text-center"
               >

@@ -21,7 +21,11 @@ export function FriendRow({ friend, onOpenMenu }) {
     <View className="min-h-16 flex-row items-center py-2 pl-4 pr-1">
       <IslandAvatar person={friend} />
       <View className="ml-3 mr-2 flex-1">
-        <AppText weight="semibold" numberOfLines={2}>
+        <AppText
+          weight="semibold"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
+        >
           {name}
         </AppText>
         <AppText variant="caption" weight="regular" color="textMuted">
