@@ -26,7 +26,7 @@ export function FeaturedLetter({ letter, onPress }) {
         >
           <DateStamp date={letter.sentAt} size={68} color={colors.primary} />
         </View>
-        <View className="flex-row items-center gap-2 pr-20">
+        <View className="flex-row flex-wrap items-center gap-x-2 pr-20">
           <AppText variant="heading" numberOfLines={1} className="shrink">
             {correspondent.displayName}
           </AppText>
