@@ -11,7 +11,7 @@ const toWallClockMs = (timeMs, utcOffsetMin = getUtcOffsetMin(timeMs)) =>
   timeMs + utcOffsetMin * millisecondsInMinute;
 
 /** `time` is a Date or epoch milliseconds. */
-export const getLocalDay = time =>
+export const getDayNumber = time =>
   Math.floor(toWallClockMs(Number(time)) / millisecondsInDay);
 
 /** Noon of `day` in the device's zone; some days have no midnight. */

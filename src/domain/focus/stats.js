@@ -2,7 +2,7 @@ import { endOfISOWeek } from 'date-fns/endOfISOWeek';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
-import { getLocalDay, toLocalDate } from './localTime';
+import { getDayNumber, toLocalDate } from './localTime';
 import { getLabelKey } from './sessionPlan';
 
 // ISO weeks start on Monday.
@@ -17,7 +17,7 @@ export const PERIOD_UNITS = Object.keys(GET_BOUNDS_BY_UNIT);
 /** The day, week or month that contains `day`. `lastDay` is inclusive. */
 export function getPeriod(unit, day) {
   const bounds = GET_BOUNDS_BY_UNIT[unit](toLocalDate(day));
-  const [firstDay, lastDay] = bounds.map(getLocalDay);
+  const [firstDay, lastDay] = bounds.map(getDayNumber);
   return { unit, firstDay, lastDay };
 }
 

@@ -1,10 +1,10 @@
 import { createStatsRepository } from '../../database/focus/createStatsRepository';
-import { getLocalDay } from '../../domain/focus/localTime';
+import { getDayNumber } from '../../domain/focus/localTime';
 import { getPeriod, summarizePeriod } from '../../domain/focus/stats';
 
 export function createStatsService({ platform, database }) {
   const repository = createStatsRepository(database);
-  const getToday = () => getLocalDay(platform.clock.now());
+  const getToday = () => getDayNumber(platform.clock.now());
 
   /** The stats of the 'day', 'week' or 'month' that contains `day`. */
   async function getStats(unit, day = getToday()) {

@@ -1,8 +1,8 @@
 import { createTestServices } from '../../../dev/testing/createTestServices';
-import { getLocalDay } from '../../domain/focus/localTime';
+import { getDayNumber } from '../../domain/focus/localTime';
 
 const MINUTE_MS = 60_000;
-const toDay = date => getLocalDay(new Date(`${date}T12:00`));
+const toDay = date => getDayNumber(new Date(`${date}T12:00`));
 const listMinutes = ({ bars }) => bars.map(({ focusedMin }) => focusedMin);
 
 /** Each session is `[local start time, focusedSec, label]`. */

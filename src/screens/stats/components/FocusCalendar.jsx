@@ -6,7 +6,7 @@ import { MonthCalendar } from '../../../components/MonthCalendar';
 import { Touchable } from '../../../components/Touchable';
 import { CHART_COLOR } from '../../../constants/focus';
 import { useTheme } from '../../../context/ThemeContext';
-import { getLocalDay } from '../../../domain/focus/localTime';
+import { getDayNumber } from '../../../domain/focus/localTime';
 import { formatDuration } from '../../../localization/formatDuration';
 import { formatDay } from './formatPeriod';
 
@@ -21,7 +21,7 @@ function getShade(focusedMin, colors) {
   return { backgroundColor: 'transparent', color: 'textMuted' };
 }
 
-const parseDay = isoDate => getLocalDay(parseISO(isoDate));
+const parseDay = isoDate => getDayNumber(parseISO(isoDate));
 
 /** The month's days, shaded by their minutes. */
 export function FocusCalendar({ stats, today, onShowPeriodOf, onOpenDay }) {
