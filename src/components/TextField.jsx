@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
+import { getTextLength } from '../domain/text';
 import { useTextInputTheme } from '../hooks/useTextInputTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -26,7 +27,7 @@ export function TextField({
   const { t } = useTranslation();
   const themeProps = useTextInputTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const length = characterLimit ? [...inputProps.value].length : 0;
+  const length = characterLimit ? getTextLength(inputProps.value) : 0;
   const isOverLimit = length > characterLimit;
   const idleBorderClass = isFocused ? 'border-primary' : 'border-border';
 

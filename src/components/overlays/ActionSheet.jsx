@@ -7,9 +7,9 @@ export function ActionSheet({ actions, ...sheetProps }) {
   return (
     <BottomSheet {...sheetProps}>
       <ListGroup>
-        {actions.map(({ onPress, ...rowProps }) => (
+        {actions.map(({ onPress, ...rowProps }, index) => (
           <ListRow
-            key={rowProps.title}
+            key={index}
             trailing={null}
             {...rowProps}
             onPress={() => {

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getTextLength } from '../../domain/text';
 import { getErrorMessage } from '../../localization/getErrorMessage';
 import { Button } from '../Button';
 import { TextField } from '../TextField';
@@ -23,7 +24,7 @@ function PromptForm({
   });
   const isValid =
     (allowsEmpty || value.trim() !== '') &&
-    [...value.trim()].length <= fieldProps.characterLimit;
+    getTextLength(value.trim()) <= fieldProps.characterLimit;
 
   function submitValue() {
     if (isValid && !submission.isPending) {
