@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { openSampleJournal } from './support/journal';
 import { enterPin, leaveApp, setPin } from './support/lock';
 
 const PIN = '2468';
@@ -72,6 +73,26 @@ test('hides an open sheet from sight, touch and screen readers', async ({
     'pointer-events',
     'none',
   );
+});
+
+test('the Lock Gate covers the photo viewer, which returns after the PIN', async ({
+  openApp,
+  page,
+}) => {
+  const { device } = await openSampleJournal(openApp);
+  await setPin(device, PIN);
+  await page.getByRole('button', { name: /^Harbour at dawn/ }).click();
+  await page.getByRole('button', { name: 'Open photo 1 of 3' }).click();
+  const nextPhotoButton = page.getByRole('button', { name: 'Next photo' });
+  await expect(nextPhotoButton).toBeVisible();
+
+  await leaveApp(device, TWO_MINUTES_MS);
+
+  await expect(page.getByRole('heading')).toHaveText(['Welcome back']);
+  await expect(nextPhotoButton).toHaveCount(0);
+  await expect(page.getByTestId('lock-content')).toHaveCSS('opacity', '0');
+  await enterPin(page, PIN);
+  await expect(nextPhotoButton).toBeVisible();
 });
 
 test('turns the lock off through the phone passcode when the PIN is forgotten', async ({

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { answerDialog, clickButton } from '../support/accountSteps';
 import {
   attachNewPostcard,
@@ -10,6 +11,7 @@ import {
   scanQrText,
 } from '../support/letters';
 import { test } from '../support/server';
+import { getSamplePhotoPath } from '../support/writing';
 
 const EARLIER_LETTERS = [
   ['Amara', 'sunset', 'You were right about the ending.'],
@@ -142,6 +144,34 @@ test('writing and reading', async ({
   await capture('friends-lapsed');
 });
 
+test('server and postcard unavailable', async ({
+  openSignedInApp,
+  server,
+  page,
+  capture,
+}) => {
+  const device = await openSignedInApp({ isPro: true });
+  const priya = await addCorrespondent(server, device, 'Priya', 'blossom');
+  await page.route(`${server.url}/postcards/**`, route => route.abort());
+  await priya.sendLetter(
+    device,
+    NEWEST_LETTER,
+    await readFile(getSamplePhotoPath('coffee-on-window-sill')),
+  );
+  await openLetters(device);
+  await clickButton(page, /Priya/);
+  await expectText(device, 'The postcard is on its way');
+  await capture('letters-reader-postcard-remote');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Back');
+
+  await page.route(`${server.url}/letters*`, route => route.abort());
+  await openLetters(device);
+  await priya.sendLetter(device, 'A second letter, which starts a fetch.');
+  await expectText(device, 'We can’t reach the post office');
+  await capture('letters-unreachable');
+});
+
 test('friends', async ({ openSignedInApp, server, page, capture }) => {
   test.slow();
   const device = await openSignedInApp({ isPro: true });
@@ -169,6 +199,9 @@ test('friends', async ({ openSignedInApp, server, page, capture }) => {
   await capture('friends-scanner');
   await scanQrText(device, 'https://example.com');
   await capture('friends-scanner-foreign');
+  await clickButton(page, 'Simulate a camera error');
+  await expectText(device, 'The camera won’t start');
+  await capture('friends-scanner-failed');
   await clickButton(page, 'Back');
   await device.run(({ platform }) =>
     platform.camera.setPermissionAnswer('denied'),
