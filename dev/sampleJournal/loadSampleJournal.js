@@ -3,7 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import { createTimestamp } from '../../src/domain/journal/entryDate';
 import { findByName } from '../../src/domain/journal/names';
 import { joinSections } from '../../src/domain/journal/sections';
-import texts from '../../src/localization/en/templates.json';
+import texts from '../../src/localization/en.json';
 import { EVERYDAY_ENTRIES } from './everydayEntries';
 import { FEATURED_ENTRIES } from './featuredEntries';
 

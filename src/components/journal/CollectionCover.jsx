@@ -34,7 +34,13 @@ export function CollectionCover({ collection, className = '', style }) {
           fill={colors.white}
           fillOpacity={0.16}
         />
-        <Circle cx={104} cy={50} r={17} fill={colors.white} fillOpacity={0.45} />
+        <Circle
+          cx={104}
+          cy={50}
+          r={17}
+          fill={colors.white}
+          fillOpacity={0.45}
+        />
         <Path
           d="M0 62q20-9 40 0t40 0t40 0t40 0v38H0z"
           fill={collection.color}

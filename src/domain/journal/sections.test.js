@@ -1,5 +1,5 @@
 import { TEMPLATES } from '../../constants/templates';
-import texts from '../../localization/en/templates.json';
+import texts from '../../localization/en.json';
 import { getBodyText } from './body';
 import {
   joinSections,
