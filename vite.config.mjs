@@ -33,11 +33,20 @@ const workletsPlugin = {
   },
 };
 
+/** Outside its root Vite watches single files, and loses one that Git replaces. */
+const watchSourcePlugin = {
+  name: 'watch-source',
+  configureServer(server) {
+    server.watcher.add(fromRoot('src'));
+  },
+};
+
 export default defineConfig(({ mode }) => ({
   root: fromRoot('dev'),
   cacheDir: fromRoot('.cache/vite'),
   plugins: [
     workletsPlugin,
+    watchSourcePlugin,
     svgr({
       include: '**/*.svg',
       svgrOptions: SVGR_OPTIONS,
