@@ -1,4 +1,8 @@
-import { selectMatchingKeys } from './searchIndex';
+import {
+  listIndexedTagCounts,
+  matchesEveryEntry,
+  selectMatchingKeys,
+} from './searchIndex';
 import { selectNeighborKey } from './sortKeyAllocation';
 
 // An entry's key is `{ id, createdAtMs }`, or `{ id, position }` in a
@@ -108,7 +112,11 @@ export function listMoodCounts(database, filter) {
   );
 }
 
-export function listTagCounts(database, filter) {
+export async function listTagCounts(database, filter) {
+  if (matchesEveryEntry(filter)) {
+    const rows = await listIndexedTagCounts(database);
+    return rows.filter(row => row.entryCount > 0);
+  }
   return aggregateEntries(
     database,
     filter,

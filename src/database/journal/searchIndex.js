@@ -194,6 +194,10 @@ export function selectMatchingKeys(filter) {
   return { sql: [SELECT_MATCHES, ...conditions].join(' AND '), parameters };
 }
 
+export function matchesEveryEntry(filter) {
+  return getTermGroups(filter).length === 0 && !filter.fromDay && !filter.toDay;
+}
+
 /** Lists `{ tagId, entryCount }` for the whole journal, without a join. */
 export function listIndexedTagCounts(database) {
   return database.query(

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../context/FeedbackContext';
 import { useServices } from '../../context/ServicesContext';
+import { BULK_WRITE_KEY } from '../journal/useBulkActions';
 import { useUndoToast } from '../journal/useUndoToast';
 
 /** Collection writes with their confirmation, Undo and error messages. */
@@ -10,7 +11,10 @@ export function useCollectionActions() {
   const { favorites } = useServices();
   const confirm = useConfirm();
   const showUndoToast = useUndoToast();
-  const { mutate, isPending } = useMutation({ mutationFn: write => write() });
+  const { mutate, isPending } = useMutation({
+    mutationKey: BULK_WRITE_KEY,
+    mutationFn: write => write(),
+  });
 
   return {
     isPending,

@@ -1,9 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { useJournalQuery } from './useJournalQuery';
 import { useUndoToast } from './useUndoToast';
+
+export const BULK_WRITE_KEY = ['bulkWrite'];
 
 /** Atomic actions on the `selectedIds` Set. Each offers Undo, then `onDone`. */
 export function useBulkActions(selectedIds, onDone) {
@@ -25,7 +27,10 @@ export function useBulkActions(selectedIds, onDone) {
     );
   }, [favoriteIds, selectedIds]);
 
-  const { mutate, isPending } = useMutation({
+  // Also true while the collection picker adds the selection.
+  const isPending = useIsMutating({ mutationKey: BULK_WRITE_KEY }) > 0;
+  const { mutate } = useMutation({
+    mutationKey: BULK_WRITE_KEY,
     mutationFn: ({ runAction }) => runAction(),
     onSuccess({ entryCount, undo }, { messageKey }) {
       showUndoToast(t(messageKey, { count: entryCount }), undo);

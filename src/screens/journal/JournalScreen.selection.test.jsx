@@ -86,3 +86,19 @@ test('leaves selection and shows the tabs again on Android Back', async () => {
 
   expect(await screen.findByRole('tab', { name: 'Journal' })).toBeSelected();
 });
+
+test('shows that it is busy until a bulk action ends', async () => {
+  const { services } = await createJournalServices();
+  await openJournalTab(services);
+  await selectEntries('Harbour');
+  let releaseDatabase;
+  services.database.runExclusive(
+    () => new Promise(resolve => (releaseDatabase = resolve)),
+  );
+
+  await pressControl('Delete');
+
+  expect(await screen.findByText('Updating your entries…')).toBeVisible();
+  releaseDatabase();
+  await waitForCards(['Forest', 'Ferry']);
+});

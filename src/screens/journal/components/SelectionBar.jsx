@@ -7,7 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import xor from 'lodash/xor';
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { BottomFade } from '../../../components/BottomFade';
 import { Button } from '../../../components/Button';
@@ -16,6 +16,7 @@ import { Icon } from '../../../components/Icon';
 import { CollectionPickerSheet } from '../../../components/journal/CollectionPickerSheet';
 import { TagPickerSheet } from '../../../components/journal/TagPickerSheet';
 import { Touchable } from '../../../components/Touchable';
+import { useTheme } from '../../../context/ThemeContext';
 import { useBulkActions } from '../../../hooks/journal/useBulkActions';
 import { useBackHandler } from '../../../hooks/useBackHandler';
 import { useFloatingBarInset } from '../../../hooks/useBottomInset';
@@ -37,6 +38,19 @@ function BarButton({ label, icon, color = 'text', disabled, onPress }) {
         {label}
       </AppText>
     </Touchable>
+  );
+}
+
+/** Thousands of entries take seconds to change. */
+function BusyCover() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  return (
+    <View className="absolute inset-0 flex-row items-center justify-center gap-3 rounded-pill bg-surface">
+      <ActivityIndicator aria-hidden color={colors.primary} />
+      <AppText variant="label">{t('selection.busy')}</AppText>
+    </View>
   );
 }
 
@@ -110,6 +124,7 @@ export function SelectionBar({ selection: { selectedIds, stopSelecting } }) {
           disabled={disabled}
           onPress={actions.deleteEntries}
         />
+        {actions.isPending && <BusyCover />}
       </FloatingBar>
       <CollectionPickerSheet
         isVisible={openSheetName === 'collection'}
