@@ -9,7 +9,7 @@ export const FEATURED_ENTRIES = [
     tags: ['Walks', 'Sea'],
     photos: ['harbour', 'pools', 'coffee'],
     note: 'The morning I stopped rushing.',
-    collections: ['By the sea', 'Slow mornings'],
+    collections: ['By the sea'],
     body: '<p>Up before the gulls. The whole town turned pink. The tide was in, so I stood on the wall and did <b>nothing at all</b> for twenty minutes.</p><blockquote><p>“Best hour of the day,” the ferryman said, “and nobody wants it.”</p></blockquote><h2>To remember</h2><ul><li>Warm bread from the hatch</li><li>A seal, or a very calm dog</li><li>Bring gloves next time</li></ul>',
   },
   {

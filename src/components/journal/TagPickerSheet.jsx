@@ -82,7 +82,9 @@ function TagPicker({ selectedTagIds, onToggle, onClose, footer }) {
           );
         })}
         {hasNoTags && !hasName && (
-          <AppText color="textSecondary">{t('tagPicker.empty')}</AppText>
+          <AppText color="textSecondary" className="shrink">
+            {t('tagPicker.empty')}
+          </AppText>
         )}
       </View>
       {footer ?? (

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ConfirmContext } from '../../context/FeedbackContext';
@@ -8,6 +8,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Overlay } from './Overlay';
+import { Scrim } from './Scrim';
 
 function ConfirmDialog({ request, onAnswer }) {
   const { t } = useTranslation();
@@ -22,14 +23,7 @@ function ConfirmDialog({ request, onAnswer }) {
       animationInTiming={isMotionReduced ? 1 : 160}
       backdropTransitionInTiming={isMotionReduced ? 1 : 160}
       backdropOpacity={1}
-      customBackdrop={
-        <Pressable
-          role="button"
-          aria-label={t('common.dismiss')}
-          className="flex-1 bg-scrim/45"
-          onPress={cancelRequest}
-        />
-      }
+      customBackdrop={<Scrim onPress={cancelRequest} />}
       onBackButtonPress={cancelRequest}
       useNativeDriver
     >

@@ -2,7 +2,6 @@ import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Pressable,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -23,6 +22,7 @@ import { useLayoutHeight } from '../../hooks/useLayoutHeight';
 import { useToastClearance } from '../../hooks/useToastClearance';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { Scrim } from './Scrim';
 
 export const SLIDE_DURATION_MS = 240;
 const SLIDE = { duration: SLIDE_DURATION_MS, easing: Easing.out(Easing.cubic) };
@@ -77,12 +77,7 @@ export function SheetPanel({
   return (
     <View className="flex-1">
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
-        <Pressable
-          role="button"
-          aria-label={t('common.dismiss')}
-          className="flex-1 bg-scrim/45"
-          onPress={closeSheet}
-        />
+        <Scrim onPress={closeSheet} />
       </Animated.View>
       <View
         className="grow"
