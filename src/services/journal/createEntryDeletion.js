@@ -61,7 +61,6 @@ export function createEntryDeletion({
         conflicts.map(({ id }) => id),
         nowMs,
       ),
-      ...(ids.length > 0 ? [buildIndexRewrite()] : []),
     ];
   }
 
@@ -77,6 +76,7 @@ export function createEntryDeletion({
         statements: [
           ...buildEntryErasure(ids),
           ...(await buildRelatedChanges(ids, nowMs)),
+          ...(ids.length > 0 ? [buildIndexRewrite()] : []),
         ],
         result: Object.values(await listPhotosByOwner(database, ids)).flat(),
       };

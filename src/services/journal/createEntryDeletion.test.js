@@ -99,3 +99,15 @@ test('an erased entry leaves none of its words in the database file', async () =
     'kept',
   ]);
 });
+
+test('a purged entry leaves none of its words in the database file', async () => {
+  const { journal, platform } = await createTestServices();
+  const { id } = await journal.saveEntry({ body: 'confession' });
+  await journal.deleteEntries({ entryIds: [id] });
+  platform.clock.advance(30 * DAY_MS);
+
+  await platform.appState.setState('active');
+
+  const fileText = new TextDecoder().decode(platform.database.exportBytes());
+  expect(fileText.includes('fession')).toBe(false);
+});
