@@ -2,14 +2,17 @@ import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 import { BottomSheet } from './BottomSheet';
 
-/** A menu. Each action is ListRow's props; choosing one closes the sheet. */
+/**
+ * A menu. Each action is ListRow's props, with a `key` if titles can repeat.
+ * Choosing one closes the sheet.
+ */
 export function ActionSheet({ actions, ...sheetProps }) {
   return (
     <BottomSheet {...sheetProps}>
       <ListGroup>
-        {actions.map(({ onPress, ...rowProps }, index) => (
+        {actions.map(({ key, onPress, ...rowProps }) => (
           <ListRow
-            key={index}
+            key={key ?? rowProps.title}
             trailing={null}
             {...rowProps}
             onPress={() => {

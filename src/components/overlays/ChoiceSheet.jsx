@@ -11,6 +11,7 @@ export function ChoiceSheet({
   ...sheetProps
 }) {
   const actions = values.map(option => ({
+    key: String(option),
     title: getLabel(option),
     role: 'radio',
     'aria-checked': option === value,
