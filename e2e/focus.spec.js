@@ -114,7 +114,7 @@ test('the lock screen pauses a session after the app was killed', async ({
   const app = await openFocusTab(openApp);
   await startSession(page);
   await app.kill();
-  await app.advanceClock(10 * MINUTE_MS);
+  await app.advanceClock(10 * MINUTE_MS + 1000);
 
   await pressLockScreenAction(app);
   await app.advanceClock(60 * MINUTE_MS);
